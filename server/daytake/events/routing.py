@@ -1,0 +1,7 @@
+from channels.routing import URLRouter
+from django.urls import path
+
+from daytake.events.consumers import EventConsumer
+
+# django-stubs types `path` for HTTP views only.
+websocket_router = URLRouter([path("events", EventConsumer.as_asgi())])  # type: ignore[arg-type, list-item]
