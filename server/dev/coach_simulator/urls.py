@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dev.coach_simulator import views
+
+urlpatterns = [path("model/<outcome>/v1/chat/completions", views.complete_chat)]
