@@ -21,6 +21,22 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /entitlement:
+    get:
+      operationId: getEntitlement
+      tags:
+      - entitlement
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /health:
     get:
       operationId: getHealth
@@ -30,6 +46,22 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /products:
+    get:
+      operationId: getProducts
+      tags:
+      - products
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductList'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /prompts:
@@ -116,6 +148,62 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /purchases:
+    post:
+      operationId: verifyPurchase
+      tags:
+      - purchases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /store-notifications/app-store:
+    post:
+      operationId: receiveAppStoreNotification
+      description: A view that needs neither a session nor an entitlement.
+      tags:
+      - store-notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AppStoreNotificationRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /store-notifications/play-store:
+    post:
+      operationId: receivePlayStoreNotification
+      description: A view that needs neither a session nor an entitlement.
+      tags:
+      - store-notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlayStoreNotificationRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /streak:
     get:
       operationId: getRecordingHistory
@@ -165,6 +253,60 @@ components:
       - id
       - kind
       - refId
+    AppStoreNotificationRequest:
+      type: object
+      properties:
+        signedPayload:
+          type: string
+          minLength: 1
+      required:
+      - signedPayload
+    Entitlement:
+      type: object
+      properties:
+        active:
+          type: boolean
+        status:
+          enum:
+          - none
+          - pending
+          - active
+          - grace_period
+          - billing_retry
+          - paused
+          - expired
+          - revoked
+          type: string
+        store:
+          enum:
+          - app_store
+          - play_store
+          - null
+          type: string
+          nullable: true
+        productId:
+          type: string
+          nullable: true
+        renewalProductId:
+          type: string
+          nullable: true
+          description: The product of the next renewal. Null when renewal is off.
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        checkedAt:
+          type: string
+          format: date-time
+          description: The server's time at this response.
+      required:
+      - active
+      - checkedAt
+      - expiresAt
+      - productId
+      - renewalProductId
+      - status
+      - store
     PaginatedPromptList:
       type: object
       required:
@@ -187,6 +329,22 @@ components:
           - saved
           - dismissed
           type: string
+    PlayStoreNotificationRequest:
+      type: object
+      properties:
+        message:
+          $ref: '#/components/schemas/PubSubMessageRequest'
+      required:
+      - message
+    ProductList:
+      type: object
+      properties:
+        productIds:
+          type: array
+          items:
+            type: string
+      required:
+      - productIds
     Prompt:
       type: object
       properties:
@@ -267,6 +425,30 @@ components:
       - topicId
       - topicLabel
       - type
+    PubSubMessageRequest:
+      type: object
+      properties:
+        data:
+          type: string
+          minLength: 1
+      required:
+      - data
+    PurchaseRequest:
+      type: object
+      properties:
+        store:
+          enum:
+          - app_store
+          - play_store
+          type: string
+        purchaseId:
+          type: string
+          minLength: 1
+          description: Apple's transaction identifier or Google's purchase token.
+          maxLength: 1024
+      required:
+      - purchaseId
+      - store
     RecordingHistory:
       type: object
       properties:

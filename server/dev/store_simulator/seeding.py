@@ -11,6 +11,8 @@ def seed_subscription(*, user: User) -> None:
     Entitlement.objects.create(
         user=user,
         active=True,
+        store="app_store",
+        status="active",
         product_id="daytake.yearly",
         expires_at=now + timedelta(days=365),
         checked_at=now,
