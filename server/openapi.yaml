@@ -3,6 +3,18 @@ info:
   title: Daytake API
   version: 1.0.0
 paths:
+  /account:
+    delete:
+      operationId: deleteAccount
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /activities:
     post:
       operationId: logActivities
@@ -14,6 +26,92 @@ paths:
             schema:
               $ref: '#/components/schemas/ActivityBatchRequest'
         required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/code/request:
+    post:
+      operationId: requestCode
+      description: A view that needs neither a session nor an entitlement.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRequestRequest'
+        required: true
+      responses:
+        '202':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/code/verify:
+    post:
+      operationId: verifyCode
+      description: A view that needs neither a session nor an entitlement.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeVerificationRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/passkey/request:
+    post:
+      operationId: startPasskeySignIn
+      description: A view that needs neither a session nor an entitlement.
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyChallenge'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/passkey/verify:
+    post:
+      operationId: verifyPasskey
+      description: A view that needs neither a session nor an entitlement.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeyVerificationRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/session:
+    delete:
+      operationId: deleteSession
+      tags:
+      - auth
       security:
       - tokenAuth: []
       responses:
@@ -48,6 +146,80 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /passkeys:
+    get:
+      operationId: listPasskeys
+      tags:
+      - passkeys
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Passkey'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createPasskey
+      tags:
+      - passkeys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeyRegistrationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Passkey'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /passkeys/{passkeyId}:
+    delete:
+      operationId: deletePasskey
+      parameters:
+      - in: path
+        name: passkeyId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - passkeys
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /passkeys/challenge:
+    post:
+      operationId: startPasskeyRegistration
+      tags:
+      - passkeys
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyChallenge'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /products:
     get:
       operationId: getProducts
@@ -61,6 +233,66 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ProductList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /profile:
+    get:
+      operationId: getProfile
+      description: A view whose `free_methods` need a session but no entitlement.
+      tags:
+      - profile
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProfileState'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createProfile
+      description: A view whose `free_methods` need a session but no entitlement.
+      tags:
+      - profile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OnboardingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateProfile
+      description: A view whose `free_methods` need a session but no entitlement.
+      tags:
+      - profile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -220,6 +452,106 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /timezones:
+    get:
+      operationId: listTimezones
+      tags:
+      - timezones
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Timezone'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /topics:
+    get:
+      operationId: listTopics
+      description: A view whose `free_methods` need a session but no entitlement.
+      tags:
+      - topics
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Topic'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createTopic
+      description: A view whose `free_methods` need a session but no entitlement.
+      tags:
+      - topics
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TopicCreationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Topic'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /topics/{topicId}:
+    delete:
+      operationId: deleteTopic
+      parameters:
+      - in: path
+        name: topicId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - topics
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /topics/suggestions:
+    post:
+      operationId: suggestTopics
+      tags:
+      - topics
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NicheRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TopicSuggestions'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
     ActivityBatchRequest:
@@ -261,6 +593,31 @@ components:
           minLength: 1
       required:
       - signedPayload
+    CodeRequestRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    CodeVerificationRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          maxLength: 32
+      required:
+      - code
+      - email
     Entitlement:
       type: object
       properties:
@@ -307,6 +664,59 @@ components:
       - renewalProductId
       - status
       - store
+    NewTopicRequest:
+      type: object
+      properties:
+        label:
+          type: string
+          minLength: 2
+          maxLength: 40
+        source:
+          enum:
+          - suggested
+          - custom
+          type: string
+      required:
+      - label
+      - source
+    NicheRequest:
+      type: object
+      properties:
+        niche:
+          type: string
+          minLength: 2
+          maxLength: 60
+      required:
+      - niche
+    OnboardingRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 2
+          maxLength: 60
+        niche:
+          type: string
+          minLength: 2
+          maxLength: 60
+        experienceNotes:
+          type: string
+          maxLength: 2000
+        timezone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        topics:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewTopicRequest'
+          maxItems: 30
+      required:
+      - displayName
+      - experienceNotes
+      - niche
+      - timezone
+      - topics
     PaginatedPromptList:
       type: object
       required:
@@ -319,6 +729,96 @@ components:
             $ref: '#/components/schemas/Prompt'
         nextCursor:
           type: string
+          nullable: true
+    Passkey:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        lastUsedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - createdAt
+      - id
+      - lastUsedAt
+      - name
+    PasskeyChallenge:
+      type: object
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        options:
+          type: object
+          additionalProperties: {}
+          description: WebAuthn options in their JSON form.
+      required:
+      - challengeId
+      - options
+    PasskeyRegistrationRequest:
+      type: object
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        credential:
+          type: object
+          additionalProperties: {}
+          description: A WebAuthn credential in its JSON form.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - challengeId
+      - credential
+      - name
+    PasskeyVerificationRequest:
+      type: object
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        credential:
+          type: object
+          additionalProperties: {}
+          description: A WebAuthn credential in its JSON form.
+      required:
+      - challengeId
+      - credential
+    PatchedProfileUpdateRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 2
+          maxLength: 60
+        niche:
+          type: string
+          minLength: 2
+          maxLength: 60
+        experienceNotes:
+          type: string
+          maxLength: 2000
+        timezone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        reminderTime:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
           nullable: true
     PatchedPromptStatusRequest:
       type: object
@@ -345,6 +845,52 @@ components:
             type: string
       required:
       - productIds
+    Profile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        displayName:
+          type: string
+          readOnly: true
+        niche:
+          type: string
+          readOnly: true
+        experienceNotes:
+          type: string
+          readOnly: true
+        reminderTime:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          readOnly: true
+          nullable: true
+        timezone:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - displayName
+      - experienceNotes
+      - id
+      - niche
+      - reminderTime
+      - timezone
+    ProfileState:
+      type: object
+      properties:
+        profile:
+          allOf:
+          - $ref: '#/components/schemas/Profile'
+          nullable: true
+          description: Null until onboarding is finished.
+      required:
+      - profile
     Prompt:
       type: object
       properties:
@@ -463,6 +1009,94 @@ components:
       required:
       - recordedDays
       - timezone
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        userId:
+          type: string
+          format: uuid
+        email:
+          type: string
+      required:
+      - email
+      - token
+      - userId
+    Timezone:
+      type: object
+      properties:
+        name:
+          type: string
+        country:
+          type: string
+      required:
+      - country
+      - name
+    Topic:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        profileId:
+          type: string
+          format: uuid
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+        source:
+          enum:
+          - suggested
+          - custom
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - id
+      - label
+      - profileId
+      - source
+    TopicCreationRequest:
+      type: object
+      properties:
+        label:
+          type: string
+          minLength: 2
+          maxLength: 40
+        source:
+          enum:
+          - suggested
+          - custom
+          type: string
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - label
+      - source
+    TopicSuggestions:
+      type: object
+      properties:
+        niches:
+          type: array
+          items:
+            type: string
+          description: Matched niches; empty for the general topics.
+        labels:
+          type: array
+          items:
+            type: string
+      required:
+      - labels
+      - niches
     ErrorBody:
       type: object
       required:

@@ -20,3 +20,9 @@ def get_user(request: Request) -> User:
     """Return the user of a request that passed `IsAuthenticated`."""
     assert isinstance(request.user, User)
     return request.user
+
+
+def get_session(request: Request) -> DeviceSession:
+    """Return the session of a request that passed `IsAuthenticated`."""
+    assert isinstance(request.auth, DeviceSession)
+    return request.auth

@@ -2,6 +2,7 @@ import hashlib
 import secrets
 
 from daytake.accounts.models import DeviceSession, User
+from daytake.common.events import publish_sign_out
 
 
 def create_session(*, user: User) -> str:
@@ -14,6 +15,11 @@ def create_session(*, user: User) -> str:
 def find_session(*, token: str) -> DeviceSession | None:
     sessions = DeviceSession.objects.select_related("user")
     return sessions.filter(token_hash=_hash_token(token)).first()
+
+
+def revoke_session(*, session: DeviceSession) -> None:
+    DeviceSession.objects.filter(id=session.id).delete()
+    publish_sign_out(user_id=session.user_id, session_id=session.id)
 
 
 def _hash_token(token: str) -> str:

@@ -3,6 +3,8 @@ from django.db import models
 from daytake.accounts.models import User
 from daytake.common.models import BaseModel
 
+MAX_TOPIC_COUNT = 30
+
 
 class Profile(BaseModel):
     user = models.OneToOneField(User, on_delete=models.CASCADE, related_name="profile")
@@ -21,3 +23,8 @@ class Topic(BaseModel):
     profile = models.ForeignKey(Profile, on_delete=models.CASCADE, related_name="topics")
     label = models.CharField(max_length=40)
     source = models.CharField(max_length=16, choices=Source.choices)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["profile", "label"], name="unique_topic_label"),
+        ]

@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from daytake.profiles import views
+
+urlpatterns = [
+    path("profile", views.ProfileView.as_view()),
+    path("topics", views.TopicListView.as_view()),
+    path("topics/suggestions", views.TopicSuggestionsView.as_view()),
+    path("topics/<uuid:topic_id>", views.TopicDetailView.as_view()),
+    path("timezones", views.TimezoneListView.as_view()),
+]

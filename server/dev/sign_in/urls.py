@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dev.sign_in.views import LastEmailView, TestLoginView
+
+urlpatterns = [
+    path("last-email", LastEmailView.as_view()),
+    path("test-login", TestLoginView.as_view()),
+]

@@ -45,4 +45,8 @@ class Migration(migrations.Migration):
                 'abstract': False,
             },
         ),
+        migrations.AddConstraint(
+            model_name='topic',
+            constraint=models.UniqueConstraint(fields=('profile', 'label'), name='unique_topic_label'),
+        ),
     ]
