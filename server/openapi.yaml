@@ -452,6 +452,167 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /takes:
+    post:
+      operationId: createTake
+      tags:
+      - takes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TakeCreationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Take'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /takes/{takeId}:
+    get:
+      operationId: getTake
+      parameters:
+      - in: path
+        name: takeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - takes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Take'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateTake
+      parameters:
+      - in: path
+        name: takeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - takes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTakeEditRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Take'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteTake
+      parameters:
+      - in: path
+        name: takeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - takes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /takes/{takeId}/media:
+    delete:
+      operationId: deleteTakeMedia
+      parameters:
+      - in: path
+        name: takeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - takes
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /takes/{takeId}/upload:
+    post:
+      operationId: startUpload
+      parameters:
+      - in: path
+        name: takeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - takes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UploadStartRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadState'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /takes/{takeId}/upload/complete:
+    post:
+      operationId: completeUpload
+      parameters:
+      - in: path
+        name: takeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - takes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TakeSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /timezones:
     get:
       operationId: listTimezones
@@ -593,6 +754,47 @@ components:
           minLength: 1
       required:
       - signedPayload
+    CaptionPageRequest:
+      type: object
+      properties:
+        fontScale:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0.01
+        lines:
+          type: array
+          items:
+            type: array
+            items:
+              $ref: '#/components/schemas/CaptionWordRequest'
+            maxItems: 6
+            minItems: 1
+          maxItems: 2
+          minItems: 1
+      required:
+      - fontScale
+      - lines
+    CaptionWordRequest:
+      type: object
+      description: A word as it is displayed, and the interval in which it is highlighted.
+      properties:
+        startMs:
+          type: integer
+          maximum: 185000
+          minimum: 0
+        endMs:
+          type: integer
+          maximum: 185000
+          minimum: 0
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - endMs
+      - startMs
+      - text
     CodeRequestRequest:
       type: object
       properties:
@@ -829,6 +1031,33 @@ components:
           - saved
           - dismissed
           type: string
+    PatchedTakeEditRequest:
+      type: object
+      description: Fields are optional here, because `partial=True` would also accept
+        incomplete words.
+      properties:
+        transcript:
+          type: array
+          items:
+            $ref: '#/components/schemas/WordRequest'
+          maxItems: 2000
+        cuts:
+          type: array
+          items:
+            $ref: '#/components/schemas/RangeRequest'
+          maxItems: 1000
+        captionsOn:
+          type: boolean
+        captionStyle:
+          enum:
+          - clean
+          - bold
+          - boxed
+          type: string
+        coverTimeMs:
+          type: integer
+          maximum: 185000
+          minimum: 0
     PlayStoreNotificationRequest:
       type: object
       properties:
@@ -995,6 +1224,34 @@ components:
       required:
       - purchaseId
       - store
+    Range:
+      type: object
+      properties:
+        startMs:
+          type: integer
+          maximum: 185000
+          minimum: 0
+        endMs:
+          type: integer
+          maximum: 185000
+          minimum: 0
+      required:
+      - endMs
+      - startMs
+    RangeRequest:
+      type: object
+      properties:
+        startMs:
+          type: integer
+          maximum: 185000
+          minimum: 0
+        endMs:
+          type: integer
+          maximum: 185000
+          minimum: 0
+      required:
+      - endMs
+      - startMs
     RecordingHistory:
       type: object
       properties:
@@ -1023,6 +1280,176 @@ components:
       - email
       - token
       - userId
+    Take:
+      type: object
+      description: A take without its edit, for lists.
+      properties:
+        id:
+          type: string
+          format: uuid
+        promptId:
+          type: string
+          format: uuid
+          nullable: true
+        question:
+          type: string
+        durationSec:
+          type: number
+          format: double
+        status:
+          enum:
+          - recorded
+          - processing
+          - ready
+          - failed
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        mediaStatus:
+          enum:
+          - none
+          - uploading
+          - rendering
+          - rendered
+          - failed
+          type: string
+        mediaError:
+          type: string
+        remoteKey:
+          type: string
+          nullable: true
+          readOnly: true
+        coverUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        videoUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        transcript:
+          type: array
+          items:
+            $ref: '#/components/schemas/Word'
+        cuts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Range'
+        captionsOn:
+          type: boolean
+        captionStyle:
+          enum:
+          - clean
+          - bold
+          - boxed
+          type: string
+        coverTimeMs:
+          type: integer
+      required:
+      - captionStyle
+      - captionsOn
+      - coverTimeMs
+      - coverUrl
+      - createdAt
+      - cuts
+      - durationSec
+      - id
+      - mediaError
+      - mediaStatus
+      - promptId
+      - question
+      - remoteKey
+      - status
+      - transcript
+      - videoUrl
+    TakeCreationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        promptId:
+          type: string
+          format: uuid
+          nullable: true
+        question:
+          type: string
+          maxLength: 300
+        durationSec:
+          type: number
+          format: double
+          maximum: 185
+          minimum: 0
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - durationSec
+      - id
+      - promptId
+      - question
+    TakeSummary:
+      type: object
+      description: A take without its edit, for lists.
+      properties:
+        id:
+          type: string
+          format: uuid
+        promptId:
+          type: string
+          format: uuid
+          nullable: true
+        question:
+          type: string
+        durationSec:
+          type: number
+          format: double
+        status:
+          enum:
+          - recorded
+          - processing
+          - ready
+          - failed
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        mediaStatus:
+          enum:
+          - none
+          - uploading
+          - rendering
+          - rendered
+          - failed
+          type: string
+        mediaError:
+          type: string
+        remoteKey:
+          type: string
+          nullable: true
+          readOnly: true
+        coverUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        videoUrl:
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - coverUrl
+      - createdAt
+      - durationSec
+      - id
+      - mediaError
+      - mediaStatus
+      - promptId
+      - question
+      - remoteKey
+      - status
+      - videoUrl
     Timezone:
       type: object
       properties:
@@ -1097,6 +1524,103 @@ components:
       required:
       - labels
       - niches
+    UploadStartRequest:
+      type: object
+      description: The exported file. Times refer to that file, after cuts.
+      properties:
+        exportId:
+          type: string
+          format: uuid
+        sizeBytes:
+          type: integer
+          minimum: 1
+        captionStyle:
+          enum:
+          - clean
+          - bold
+          - boxed
+          type: string
+        captionPages:
+          type: array
+          items:
+            $ref: '#/components/schemas/CaptionPageRequest'
+          maxItems: 2000
+        coverTimeMs:
+          type: integer
+          maximum: 185000
+          minimum: 0
+      required:
+      - captionPages
+      - captionStyle
+      - coverTimeMs
+      - exportId
+      - sizeBytes
+    UploadState:
+      type: object
+      properties:
+        take:
+          $ref: '#/components/schemas/TakeSummary'
+        target:
+          allOf:
+          - $ref: '#/components/schemas/UploadTarget'
+          nullable: true
+          description: Send the file here with PUT. Null if the server has it.
+      required:
+      - take
+      - target
+    UploadTarget:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+        contentType:
+          type: string
+      required:
+      - contentType
+      - url
+    Word:
+      type: object
+      properties:
+        startMs:
+          type: integer
+          maximum: 185000
+          minimum: 0
+        endMs:
+          type: integer
+          maximum: 185000
+          minimum: 0
+        text:
+          type: string
+          maxLength: 200
+        filler:
+          type: boolean
+      required:
+      - endMs
+      - filler
+      - startMs
+      - text
+    WordRequest:
+      type: object
+      properties:
+        startMs:
+          type: integer
+          maximum: 185000
+          minimum: 0
+        endMs:
+          type: integer
+          maximum: 185000
+          minimum: 0
+        text:
+          type: string
+          maxLength: 200
+        filler:
+          type: boolean
+      required:
+      - endMs
+      - filler
+      - startMs
+      - text
     ErrorBody:
       type: object
       required:

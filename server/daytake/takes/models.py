@@ -5,6 +5,12 @@ from daytake.coach.models import Prompt
 from daytake.common.models import BaseModel
 
 
+class CaptionStyle(models.TextChoices):
+    CLEAN = "clean"
+    BOLD = "bold"
+    BOXED = "boxed"
+
+
 class Take(BaseModel):
     class Status(models.TextChoices):
         """Progress of the transcription."""
@@ -26,6 +32,16 @@ class Take(BaseModel):
     question = models.CharField(max_length=300, blank=True)
     duration_sec = models.FloatField()
     status = models.CharField(max_length=16, choices=Status.choices, default=Status.RECORDED)
+
+    # The edit. Its times refer to the original recording.
+    transcript = models.JSONField(default=list)
+    cuts = models.JSONField(default=list)
+    captions_on = models.BooleanField(default=True)
+    caption_style = models.CharField(
+        max_length=16, choices=CaptionStyle.choices, default=CaptionStyle.BOLD
+    )
+    cover_time_ms = models.PositiveIntegerField(default=0)
+
     media_status = models.CharField(
         max_length=16, choices=MediaStatus.choices, default=MediaStatus.NONE
     )
@@ -34,3 +50,33 @@ class Take(BaseModel):
     cover_key = models.CharField(max_length=200, blank=True)
     # The cover frame's time in the rendered file, after cuts.
     rendered_cover_time_ms = models.PositiveIntegerField(default=0)
+
+    class Meta:
+        indexes = [models.Index(fields=["user", "-created_at"], name="take_user_newest")]
+
+
+class Upload(BaseModel):
+    """A take's exported file and what to draw on it. Its times refer to that file."""
+
+    take = models.OneToOneField(Take, on_delete=models.CASCADE, related_name="upload")
+    # Chosen by the app for each exported file, so that an unchanged edit is uploaded once.
+    export_id = models.UUIDField()
+    size_bytes = models.PositiveIntegerField()
+    caption_style = models.CharField(max_length=16, choices=CaptionStyle.choices)
+    caption_pages = models.JSONField(default=list)
+    cover_time_ms = models.PositiveIntegerField()
+
+    target_expires_at = models.DateTimeField()
+    # When the sweep next looks for the object or restarts the render. Null once the render ends.
+    next_check_at = models.DateTimeField(null=True)
+    render_attempt_count = models.PositiveSmallIntegerField(default=0)
+    render_lease_expires_at = models.DateTimeField(null=True)
+
+    class Meta:
+        indexes = [
+            models.Index(
+                fields=["next_check_at"],
+                condition=models.Q(next_check_at__isnull=False),
+                name="upload_next_check",
+            )
+        ]

@@ -5,6 +5,8 @@ from django.dispatch import Signal
 
 # The uploaded object passed verification, and `media_status` is now "rendering".
 upload_verified = Signal()
+# `media_status` changed from "rendering" to "rendered" or "failed".
+render_finished = Signal()
 # The take's media is about to be replaced or removed.
 media_changing = Signal()
 # The take is about to be deleted.

@@ -1,5 +1,71 @@
+from collections.abc import Iterator
+from dataclasses import dataclass
+from pathlib import Path
+from typing import Protocol, cast
+
+from django.core.files.storage import default_storage
 from storages.backends.s3 import S3Storage
+
+UPLOAD_CONTENT_TYPE = "application/octet-stream"
+
+
+@dataclass(frozen=True)
+class UploadTarget:
+    """Where the app sends the file's bytes with PUT."""
+
+    url: str
+    content_type: str = UPLOAD_CONTENT_TYPE
+
+
+class MediaStorage(Protocol):
+    """What the default storage backend provides for video files."""
+
+    def create_upload_target(
+        self, key: str, *, size_bytes: int, expires_in_seconds: int
+    ) -> UploadTarget: ...
+
+    def get_download_url(self, key: str, *, expires_in_seconds: int) -> str: ...
+
+    def download_file(self, key: str, path: Path) -> None: ...
+
+    def upload_file(self, path: Path, key: str, *, content_type: str) -> None: ...
+
+    def list_keys(self, prefix: str) -> Iterator[str]: ...
+
+    def size(self, name: str) -> int:
+        """Return the object's size in bytes, or raise `FileNotFoundError`."""
+
+    def delete(self, name: str) -> None: ...
+
+
+def get_media_storage() -> MediaStorage:
+    return cast(MediaStorage, default_storage)
 
 
 class S3MediaStorage(S3Storage):  # type: ignore[misc]
-    pass
+    def create_upload_target(
+        self, key: str, *, size_bytes: int, expires_in_seconds: int
+    ) -> UploadTarget:
+        url = self.connection.meta.client.generate_presigned_url(
+            "put_object",
+            Params={
+                "Bucket": self.bucket_name,
+                "Key": key,
+                "ContentLength": size_bytes,
+                "ContentType": UPLOAD_CONTENT_TYPE,
+            },
+            ExpiresIn=expires_in_seconds,
+        )
+        return UploadTarget(url=url)
+
+    def get_download_url(self, key: str, *, expires_in_seconds: int) -> str:
+        return str(self.url(key, expire=expires_in_seconds))
+
+    def download_file(self, key: str, path: Path) -> None:
+        self.bucket.download_file(key, str(path))
+
+    def upload_file(self, path: Path, key: str, *, content_type: str) -> None:
+        self.bucket.upload_file(str(path), key, ExtraArgs={"ContentType": content_type})
+
+    def list_keys(self, prefix: str) -> Iterator[str]:
+        return (summary.key for summary in self.bucket.objects.filter(Prefix=prefix))

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dev.media_storage.views import ObjectView
+
+urlpatterns = [path("<path:key>", ObjectView.as_view())]
