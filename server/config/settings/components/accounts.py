@@ -28,9 +28,8 @@ ACCOUNT_RATE_LIMITS = {
 
 PASSKEY_DOMAIN: str = env.url("PUBLIC_URL").hostname
 PASSKEY_WEB_ORIGINS: list[str] = env.list("PASSKEY_WEB_ORIGINS", default=[])
-# "<team identifier>.<bundle identifier>"
-PASSKEY_IOS_APP_ID: str = env.str("PASSKEY_IOS_APP_ID")
-PASSKEY_ANDROID_PACKAGE_NAME: str = env.str("PASSKEY_ANDROID_PACKAGE_NAME")
+PASSKEY_IOS_APP_ID = f"{env.str('APPLE_TEAM_ID')}.{env.str('APP_STORE_BUNDLE_ID')}"
+PASSKEY_ANDROID_PACKAGE_NAME: str = env.str("PLAY_PACKAGE_NAME")
 # SHA-256 of each signing certificate, as colon-separated hexadecimal.
 PASSKEY_ANDROID_FINGERPRINTS: list[str] = env.list("PASSKEY_ANDROID_FINGERPRINTS")
 
