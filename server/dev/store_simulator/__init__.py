@@ -1,0 +1,1 @@
+"""Simulators of the App Store Server API and the Google Play Developer API."""

@@ -21,6 +21,8 @@ from daytake.billing.stores.base import (
 
 PURCHASE_ID_PATTERN = r"[0-9]{1,32}"
 TOKEN_LIFETIME = timedelta(minutes=5)
+# Apple rejects a token whose iat is ahead of its own clock.
+CLOCK_SKEW = timedelta(seconds=30)
 # InvalidTransactionIdError and TransactionIdNotFoundError.
 NOT_FOUND_ERROR_CODES = (4000006, 4040010)
 STATUS_BY_CODE = {
@@ -146,7 +148,7 @@ def _create_api_token() -> str:
         "iss": settings.APP_STORE_ISSUER_ID,
         "bid": settings.APP_STORE_BUNDLE_ID,
         "aud": "appstoreconnect-v1",
-        "iat": now,
+        "iat": now - CLOCK_SKEW,
         "exp": now + TOKEN_LIFETIME,
     }
     return jwt.encode(
