@@ -119,6 +119,99 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /channels:
+    get:
+      operationId: listChannels
+      tags:
+      - channels
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Channel'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /channels/instagram/cancel:
+    post:
+      operationId: cancelInstagramConnection
+      tags:
+      - channels
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Channel'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /channels/instagram/complete:
+    post:
+      operationId: completeInstagramConnection
+      tags:
+      - channels
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompleteConnectionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Channel'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /channels/instagram/connect:
+    post:
+      operationId: startInstagramConnection
+      tags:
+      - channels
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StartConnectionRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConnectionAttempt'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /channels/instagram/disconnect:
+    post:
+      operationId: disconnectInstagram
+      tags:
+      - channels
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Channel'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /entitlement:
     get:
       operationId: getEntitlement
@@ -217,6 +310,135 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PasskeyChallenge'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /posts:
+    post:
+      operationId: createPost
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreatePostRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /posts/{postId}/cancel:
+    post:
+      operationId: cancelPost
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /posts/{postId}/reschedule:
+    post:
+      operationId: reschedulePost
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReschedulePostRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /posts/{postId}/retry:
+    post:
+      operationId: retryPost
+      parameters:
+      - in: path
+        name: postId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /posts/counts:
+    get:
+      operationId: getPostCounts
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostCounts'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /posts/times:
+    get:
+      operationId: getPostTimes
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostTimes'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -399,6 +621,61 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Entitlement'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /queue:
+    get:
+      operationId: listQueue
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: section
+        schema:
+          enum:
+          - failed
+          - scheduled
+          - drafts
+          - posted
+          type: string
+          minLength: 1
+      tags:
+      - queue
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QueuePage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /queue/{takeId}:
+    get:
+      operationId: getQueueItem
+      parameters:
+      - in: path
+        name: takeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - queue
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QueueItemDetail'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -754,6 +1031,28 @@ components:
           minLength: 1
       required:
       - signedPayload
+    CalendarPost:
+      type: object
+      properties:
+        takeId:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - draft
+          - scheduled
+          - posting
+          - posted
+          - failed
+          - cancelled
+          type: string
+        scheduledAt:
+          type: string
+          format: date-time
+      required:
+      - scheduledAt
+      - status
+      - takeId
     CaptionPageRequest:
       type: object
       properties:
@@ -795,6 +1094,53 @@ components:
       - endMs
       - startMs
       - text
+    Channel:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        platform:
+          enum:
+          - instagram
+          type: string
+        state:
+          enum:
+          - disconnected
+          - connecting
+          - connected
+          - error
+          type: string
+        handle:
+          type: string
+          readOnly: true
+          nullable: true
+          description: Without the @.
+        errorCode:
+          enum:
+          - cancelled
+          - abandoned
+          - denied
+          - missing_permissions
+          - personal_account
+          - several_accounts
+          - unavailable
+          - revoked
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        lastError:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - errorCode
+      - handle
+      - id
+      - lastError
+      - platform
+      - state
     CodeRequestRequest:
       type: object
       properties:
@@ -820,6 +1166,55 @@ components:
       required:
       - code
       - email
+    CompleteConnectionRequest:
+      type: object
+      properties:
+        result:
+          type: string
+          minLength: 1
+          description: The `result` parameter of the return link.
+          maxLength: 4000
+      required:
+      - result
+    ConnectionAttempt:
+      type: object
+      properties:
+        authorizationUrl:
+          type: string
+        returnUrl:
+          type: string
+      required:
+      - authorizationUrl
+      - returnUrl
+    CreatePostRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        takeId:
+          type: string
+          format: uuid
+        channelIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+        caption:
+          type: string
+        scheduledAt:
+          type: string
+          format: date-time
+        suggested:
+          type: boolean
+      required:
+      - caption
+      - channelIds
+      - id
+      - scheduledAt
+      - suggested
+      - takeId
     Entitlement:
       type: object
       properties:
@@ -1065,6 +1460,116 @@ components:
           $ref: '#/components/schemas/PubSubMessageRequest'
       required:
       - message
+    Post:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        takeId:
+          type: string
+          format: uuid
+        channelIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        caption:
+          type: string
+        scheduledAt:
+          type: string
+          format: date-time
+        suggested:
+          type: boolean
+        status:
+          enum:
+          - draft
+          - scheduled
+          - posting
+          - posted
+          - failed
+          - cancelled
+          type: string
+        postedAt:
+          type: string
+          format: date-time
+          nullable: true
+        externalId:
+          type: string
+          readOnly: true
+          nullable: true
+        permalink:
+          type: string
+          readOnly: true
+          nullable: true
+        errorCode:
+          enum:
+          - reconnect_channel
+          - time_passed
+          - missed_time
+          - render_failed
+          - timed_out
+          - unavailable
+          - unconfirmed
+          - quota_exceeded
+          - video_rejected
+          - cover_rejected
+          - caption_rejected
+          - account_restricted
+          - suspected_spam
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        error:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - caption
+      - channelIds
+      - error
+      - errorCode
+      - externalId
+      - id
+      - permalink
+      - postedAt
+      - scheduledAt
+      - status
+      - suggested
+      - takeId
+    PostCounts:
+      type: object
+      properties:
+        failedCount:
+          type: integer
+        scheduledCount:
+          type: integer
+      required:
+      - failedCount
+      - scheduledCount
+    PostTimes:
+      type: object
+      properties:
+        timezone:
+          type: string
+        publishedCounts:
+          type: array
+          items:
+            type: array
+            items:
+              type: integer
+          description: Posted posts by [weekday][hour] in `timezone`. Weekday 0 is
+            Sunday.
+        calendarPosts:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarPost'
+          description: Posts that are not failed or cancelled, from two days ago onwards.
+      required:
+      - calendarPosts
+      - publishedCounts
+      - timezone
     ProductList:
       type: object
       properties:
@@ -1224,6 +1729,139 @@ components:
       required:
       - purchaseId
       - store
+    QueueItem:
+      type: object
+      properties:
+        takeId:
+          type: string
+          format: uuid
+        section:
+          enum:
+          - failed
+          - scheduled
+          - drafts
+          - posted
+          type: string
+        question:
+          type: string
+        durationSec:
+          type: number
+          format: double
+        createdAt:
+          type: string
+          format: date-time
+        mediaStatus:
+          enum:
+          - none
+          - uploading
+          - rendering
+          - rendered
+          - failed
+          type: string
+        mediaError:
+          type: string
+          readOnly: true
+          nullable: true
+        coverUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        post:
+          allOf:
+          - $ref: '#/components/schemas/Post'
+          nullable: true
+          description: Never a cancelled post.
+      required:
+      - coverUrl
+      - createdAt
+      - durationSec
+      - mediaError
+      - mediaStatus
+      - post
+      - question
+      - section
+      - takeId
+    QueueItemDetail:
+      type: object
+      properties:
+        takeId:
+          type: string
+          format: uuid
+        section:
+          enum:
+          - failed
+          - scheduled
+          - drafts
+          - posted
+          type: string
+        question:
+          type: string
+        durationSec:
+          type: number
+          format: double
+        createdAt:
+          type: string
+          format: date-time
+        mediaStatus:
+          enum:
+          - none
+          - uploading
+          - rendering
+          - rendered
+          - failed
+          type: string
+        mediaError:
+          type: string
+          readOnly: true
+          nullable: true
+        coverUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        post:
+          allOf:
+          - $ref: '#/components/schemas/Post'
+          nullable: true
+          description: Never a cancelled post.
+        videoUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        history:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatusChange'
+          description: Of all the take's posts, oldest first.
+        lastCaption:
+          type: string
+          nullable: true
+          description: Of the take's newest post, even a cancelled one.
+      required:
+      - coverUrl
+      - createdAt
+      - durationSec
+      - history
+      - lastCaption
+      - mediaError
+      - mediaStatus
+      - post
+      - question
+      - section
+      - takeId
+      - videoUrl
+    QueuePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueueItem'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Range:
       type: object
       properties:
@@ -1266,6 +1904,19 @@ components:
       required:
       - recordedDays
       - timezone
+    ReschedulePostRequest:
+      type: object
+      properties:
+        scheduledAt:
+          type: string
+          format: date-time
+        suggested:
+          type: boolean
+        caption:
+          type: string
+      required:
+      - scheduledAt
+      - suggested
     Session:
       type: object
       properties:
@@ -1280,6 +1931,60 @@ components:
       - email
       - token
       - userId
+    StartConnectionRequest:
+      type: object
+      properties:
+        returnUrl:
+          type: string
+          minLength: 1
+          description: One of INSTAGRAM_RETURN_URLS. Defaults to the first.
+    StatusChange:
+      type: object
+      properties:
+        status:
+          enum:
+          - draft
+          - scheduled
+          - posting
+          - posted
+          - failed
+          - cancelled
+          type: string
+        at:
+          type: string
+          format: date-time
+        scheduledAt:
+          type: string
+          format: date-time
+        errorCode:
+          enum:
+          - reconnect_channel
+          - time_passed
+          - missed_time
+          - render_failed
+          - timed_out
+          - unavailable
+          - unconfirmed
+          - quota_exceeded
+          - video_rejected
+          - cover_rejected
+          - caption_rejected
+          - account_restricted
+          - suspected_spam
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        error:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - at
+      - error
+      - errorCode
+      - scheduledAt
+      - status
     Take:
       type: object
       description: A take without its edit, for lists.

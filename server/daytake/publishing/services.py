@@ -1,0 +1,157 @@
+"""The creator's actions on posts. Locks are taken in one order: the take, then its post."""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.http import Http404
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from daytake.common.errors import ApplicationError
+from daytake.instagram.models import Channel
+from daytake.publishing.failures import Failure
+from daytake.publishing.limits import validate_scheduled_time
+from daytake.publishing.models import Post, PublishAttempt, Status
+from daytake.publishing.states import can_transition, record_status_changes, transition_post
+from daytake.takes.models import Take
+
+CONFLICTS: dict[str, tuple[str, str]] = {
+    Status.DRAFT: ("upload_required", "This take hasn’t finished uploading."),
+    Status.SCHEDULED: ("already_scheduled", "This take is scheduled. Cancel its post first."),
+    Status.POSTING: ("already_posting", "This take is already posting."),
+    Status.POSTED: ("already_posted", "This take is already on Instagram."),
+    Status.CANCELLED: ("post_cancelled", "This post was cancelled. Schedule the take again."),
+}
+
+
+@transaction.atomic
+def create_post(
+    *,
+    user_id: UUID,
+    post_id: UUID,
+    take_id: UUID,
+    channel_ids: list[UUID],
+    caption: str,
+    scheduled_at: datetime,
+    suggested: bool,
+) -> Post:
+    """Create a draft, scheduled at once if the take is uploaded. It replaces the take's draft or
+    failed post. A repeated `post_id` returns the existing post unchanged."""
+    take = get_object_or_404(Take.objects.select_for_update(), id=take_id, user_id=user_id)
+    if existing_post := Post.objects.filter(id=post_id).first():
+        if existing_post.take_id != take.id:
+            raise Http404
+        return existing_post
+
+    validate_scheduled_time(scheduled_at, now=timezone.now())
+    channel = _get_connected_channel(user_id=user_id, channel_ids=channel_ids)
+    if replaced_post := lock_current_post(take):
+        if replaced_post.status not in (Status.DRAFT, Status.FAILED):
+            raise create_conflict_error(replaced_post.status)
+        transition_post(replaced_post, Status.CANCELLED)
+
+    post = Post.objects.create(
+        id=post_id,
+        user_id=user_id,
+        take=take,
+        channel=channel,
+        caption=caption,
+        scheduled_at=scheduled_at,
+        suggested=suggested,
+    )
+    # An earlier post of this take may have reached Instagram unconfirmed.
+    PublishAttempt.objects.filter(post__take=take).update(post=post)
+    record_status_changes([post])
+    if is_uploaded(take):
+        _schedule_post(post, take)
+    return post
+
+
+@transaction.atomic
+def reschedule_post(*, user_id: UUID, post_id: UUID, scheduled_at: datetime, **fields: Any) -> Post:
+    """`fields` may hold `suggested` and `caption`."""
+    post, take = _lock_post_and_take(user_id=user_id, post_id=post_id)
+    if not can_transition(post, Status.SCHEDULED):
+        raise create_conflict_error(post.status)
+    validate_scheduled_time(scheduled_at, now=timezone.now())
+    _get_connected_channel(user_id=user_id, channel_ids=[post.channel_id])
+    if post.status == Status.SCHEDULED or is_uploaded(take):
+        _schedule_post(post, take, scheduled_at=scheduled_at, **fields)
+    else:
+        transition_post(post, Status.DRAFT, scheduled_at=scheduled_at, **fields)
+    return post
+
+
+@transaction.atomic
+def retry_post(*, user_id: UUID, post_id: UUID) -> Post:
+    """Make a failed post due now. A repeated call returns the post unchanged."""
+    post, take = _lock_post_and_take(user_id=user_id, post_id=post_id)
+    if post.status in (Status.SCHEDULED, Status.POSTING, Status.POSTED):
+        return post
+    if post.status != Status.FAILED:
+        raise create_conflict_error(post.status)
+    _get_connected_channel(user_id=user_id, channel_ids=[post.channel_id])
+    if not is_uploaded(take):
+        raise create_conflict_error(Status.DRAFT)
+    _schedule_post(post, take, scheduled_at=timezone.now(), suggested=False)
+    return post
+
+
+@transaction.atomic
+def cancel_post(*, user_id: UUID, post_id: UUID) -> Post:
+    post, _ = _lock_post_and_take(user_id=user_id, post_id=post_id)
+    if post.status == Status.CANCELLED:
+        return post
+    if not can_transition(post, Status.CANCELLED):
+        raise create_conflict_error(post.status)
+    transition_post(post, Status.CANCELLED)
+    return post
+
+
+def schedule_draft(*, take: Take) -> None:
+    """Schedule the draft of a locked `take` whose upload has just been verified."""
+    post = lock_current_post(take)
+    if post is None or post.status != Status.DRAFT:
+        return
+    if post.scheduled_at <= timezone.now():
+        transition_post(post, Status.DRAFT, failure=Failure.TIME_PASSED)
+    elif not post.channel.is_connected:
+        transition_post(post, Status.DRAFT, failure=Failure.RECONNECT_CHANNEL)
+    else:
+        transition_post(post, Status.SCHEDULED)
+
+
+def lock_current_post(take: Take) -> Post | None:
+    posts = Post.objects.select_for_update().exclude(status=Status.CANCELLED)
+    return posts.filter(take=take).first()
+
+
+def is_uploaded(take: Take) -> bool:
+    return take.media_status in (Take.MediaStatus.RENDERING, Take.MediaStatus.RENDERED)
+
+
+def create_conflict_error(status: str) -> ApplicationError:
+    code, message = CONFLICTS[status]
+    return ApplicationError(code, message, status_code=409)
+
+
+def _schedule_post(post: Post, take: Take, **fields: Any) -> None:
+    transition_post(post, Status.SCHEDULED, **fields)
+
+
+def _lock_post_and_take(*, user_id: UUID, post_id: UUID) -> tuple[Post, Take]:
+    takes = Take.objects.select_for_update(of=["self"])
+    take = get_object_or_404(takes, user_id=user_id, posts__id=post_id)
+    return Post.objects.select_for_update().get(id=post_id), take
+
+
+def _get_connected_channel(*, user_id: UUID, channel_ids: list[UUID]) -> Channel:
+    channel = Channel.objects.filter(user_id=user_id, state=Channel.State.CONNECTED).first()
+    if channel is None or set(channel_ids) != {channel.id}:
+        message = "Connect Instagram in Channels first."
+        raise ApplicationError(
+            "channel_not_connected", message, field_errors={"channel_ids": [message]}
+        )
+    return channel
