@@ -8,7 +8,10 @@ from django.views.decorators.http import require_safe
 
 @require_safe
 def render_page(request: HttpRequest, page_name: str) -> HttpResponse:
-    context = {"operator_name": settings.OPERATOR_NAME, "support_email": settings.SUPPORT_EMAIL}
+    context = {
+        "operator_name": settings.OPERATOR_NAME,
+        "support_email": settings.OPERATOR_CONTACT_EMAIL,
+    }
     return render(request, f"accounts/pages/{page_name}.html", context)
 
 

@@ -11,6 +11,4 @@ def get_environment(*, public_url: str, loopback_url: str) -> dict[str, str]:
         "PASSKEY_WEB_ORIGINS": f"http://localhost:{env.int('PREVIEW_PORT')}",
         "APPLE_TEAM_ID": "TEAMID1234",
         "PASSKEY_ANDROID_FINGERPRINTS": ":".join(["AB"] * 32),
-        "OPERATOR_NAME": "Daytake",
-        "SUPPORT_EMAIL": "support@daytake.test",
     }

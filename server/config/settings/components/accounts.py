@@ -32,6 +32,3 @@ PASSKEY_IOS_APP_ID = f"{env.str('APPLE_TEAM_ID')}.{env.str('APP_STORE_BUNDLE_ID'
 PASSKEY_ANDROID_PACKAGE_NAME: str = env.str("PLAY_PACKAGE_NAME")
 # SHA-256 of each signing certificate, as colon-separated hexadecimal.
 PASSKEY_ANDROID_FINGERPRINTS: list[str] = env.list("PASSKEY_ANDROID_FINGERPRINTS")
-
-OPERATOR_NAME: str = env.str("OPERATOR_NAME")
-SUPPORT_EMAIL: str = env.str("SUPPORT_EMAIL")

@@ -13,7 +13,7 @@ def test_page_is_public_and_names_the_support_address(client, settings, path, he
     html = client.get(path).text
 
     assert f"<h1>{heading}</h1>" in html
-    assert settings.SUPPORT_EMAIL in html
+    assert settings.OPERATOR_CONTACT_EMAIL in html
 
 
 def test_apple_association_file_lists_the_app(client, settings):
