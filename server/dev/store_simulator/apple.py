@@ -86,8 +86,7 @@ def _is_authorized(request: HttpRequest) -> bool:
     try:
         decoded = jwt.decode_complete(
             token,
-            get_apple_key().public_key(),
-            algorithms=["ES256"],
+            jwt.Key.load(get_apple_key().public_key(), "ES256"),
             audience="appstoreconnect-v1",
             issuer=settings.APP_STORE_ISSUER_ID,
             options={"require": ["iat", "exp", "bid"]},
@@ -99,7 +98,7 @@ def _is_authorized(request: HttpRequest) -> bool:
 
 def _sign_payload(payload: dict[str, Any]) -> str:
     signed_date = _convert_to_epoch_ms(timezone.now())
-    return jwt.encode({**payload, "signedDate": signed_date}, get_apple_key(), "ES256")
+    return jwt.encode({**payload, "signedDate": signed_date}, jwt.Key.load(get_apple_key(), "ES256"))
 
 
 def _convert_to_epoch_ms(moment: datetime) -> int:

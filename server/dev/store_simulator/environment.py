@@ -18,6 +18,6 @@ def get_environment(*, public_url: str, loopback_url: str) -> dict[str, str]:
         "PLAY_API_URL": f"{simulator_url}/google",
         "GOOGLE_TOKEN_URL": f"{simulator_url}/google/token",
         "GOOGLE_JWKS_URL": f"{simulator_url}/google/certs",
-        "OPERATOR_NAME": "Daytake Development",
+        "OPERATOR_NAME": "Daytake",
         "OPERATOR_CONTACT_EMAIL": "hello@daytake.test",
     }

@@ -39,8 +39,7 @@ def create_access_token(request: HttpRequest) -> HttpResponse:
     try:
         jwt.decode(
             request.POST.get("assertion", ""),
-            get_google_key().public_key(),
-            algorithms=["RS256"],
+            jwt.Key.load(get_google_key().public_key(), "RS256"),
             audience=settings.GOOGLE_TOKEN_URL,
             issuer=settings.PLAY_SERVICE_ACCOUNT_EMAIL,
             options={"require": ["iat", "exp", "scope"]},
@@ -100,7 +99,7 @@ def create_push_token(**claim_overrides: Any) -> str:
         "exp": timezone.now() + timedelta(hours=1),
         **claim_overrides,
     }
-    return jwt.encode(claims, get_google_key(), "RS256", headers={"kid": KEY_ID})
+    return jwt.encode(claims, jwt.Key.load(get_google_key(), "RS256"), headers={"kid": KEY_ID})
 
 
 def _describe_purchase(purchase: SimulatedPurchase) -> dict[str, Any]:

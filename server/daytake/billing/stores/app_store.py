@@ -151,9 +151,8 @@ def _create_api_token() -> str:
         "iat": now - CLOCK_SKEW,
         "exp": now + TOKEN_LIFETIME,
     }
-    return jwt.encode(
-        claims, settings.APP_STORE_PRIVATE_KEY, "ES256", headers={"kid": settings.APP_STORE_KEY_ID}
-    )
+    key = jwt.Key.load(settings.APP_STORE_PRIVATE_KEY, "ES256")
+    return jwt.encode(claims, key, headers={"kid": settings.APP_STORE_KEY_ID})
 
 
 def _is_not_found(response: httpx.Response) -> bool:

@@ -42,7 +42,7 @@ def get_access_token() -> str:
     }
     form = {
         "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-        "assertion": jwt.encode(claims, settings.PLAY_PRIVATE_KEY, "RS256"),
+        "assertion": jwt.encode(claims, jwt.Key.load(settings.PLAY_PRIVATE_KEY, "RS256")),
     }
     token = parse_response(send_request("POST", settings.GOOGLE_TOKEN_URL, data=form), AccessToken)
     cache.set(ACCESS_TOKEN_CACHE_KEY, token.access_token, token.expires_in - CLOCK_SKEW_SECONDS)

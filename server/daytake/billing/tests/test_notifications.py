@@ -13,6 +13,8 @@ from daytake.billing.tests.stores import create_notification, notify_event, post
 from dev.store_simulator import google
 from dev.store_simulator.lifecycle import Event, apply_event
 
+UNRELATED_KEY = jwt.Key.load("s" * 32, "HS256")
+
 
 def get_stored_state(customer):
     entitlements = Entitlement.objects.filter(user=customer.user)
@@ -188,7 +190,7 @@ def test_a_push_token_with_a_wrong_claim_is_refused(play_customer, claim_overrid
 
 def test_a_push_token_that_google_did_not_sign_is_refused(play_customer):
     claims = jwt.decode(google.create_push_token(), options={"verify_signature": False})
-    push_token = jwt.encode(claims, "s" * 32, "HS256", headers={"kid": google.KEY_ID})
+    push_token = jwt.encode(claims, UNRELATED_KEY, headers={"kid": google.KEY_ID})
 
     response = post_notification(
         Store.PLAY_STORE, create_notification(play_customer.buy_plan()), push_token
@@ -208,7 +210,7 @@ def test_a_play_notification_during_an_outage_asks_for_redelivery(play_customer,
     ("store", "body"),
     [
         (Store.APP_STORE, {"signedPayload": "not a JWS 🎬"}),
-        (Store.APP_STORE, {"signedPayload": jwt.encode({"notificationType": "TEST"}, "s" * 32)}),
+        (Store.APP_STORE, {"signedPayload": jwt.encode({"notificationType": "TEST"}, UNRELATED_KEY)}),
         (Store.PLAY_STORE, {"message": {"data": "not base64 🎬"}}),
         (
             Store.PLAY_STORE,
