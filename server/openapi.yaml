@@ -838,6 +838,60 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /takes/{takeId}/transcribe:
+    post:
+      operationId: transcribeTake
+      description: Wait up to 25 s for the result. If it is still "processing", an
+        event follows.
+      parameters:
+      - in: path
+        name: takeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - takes
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/TranscribeRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transcription'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /takes/{takeId}/transcript:
+    get:
+      operationId: getTranscript
+      parameters:
+      - in: path
+        name: takeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - takes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transcription'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /takes/{takeId}/upload:
     post:
       operationId: startUpload
@@ -2229,6 +2283,46 @@ components:
       required:
       - labels
       - niches
+    TranscribeRequest:
+      type: object
+      properties:
+        audio:
+          type: string
+          format: binary
+          description: M4A or WAV, up to 185 s and 40 MB.
+      required:
+      - audio
+    Transcription:
+      type: object
+      properties:
+        status:
+          enum:
+          - recorded
+          - processing
+          - ready
+          - failed
+          type: string
+        words:
+          type: array
+          items:
+            $ref: '#/components/schemas/Word'
+        silences:
+          type: array
+          items:
+            $ref: '#/components/schemas/Range'
+          description: Dead air of 200 ms or more.
+        levels:
+          type: array
+          items:
+            type: integer
+            maximum: 100
+            minimum: 0
+          description: Waveform heights, one per 100 ms.
+      required:
+      - levels
+      - silences
+      - status
+      - words
     UploadStartRequest:
       type: object
       description: The exported file. Times refer to that file, after cuts.

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from daytake.transcription import views
+
+urlpatterns = [
+    path("takes/<uuid:take_id>/transcribe", views.TranscribeView.as_view()),
+    path("takes/<uuid:take_id>/transcript", views.TranscriptView.as_view()),
+]

@@ -1,0 +1,74 @@
+"""The pipeline: detect speech, recognize its text, align the words, then find the silences."""
+
+import threading
+from collections.abc import Iterable
+from concurrent.futures import ThreadPoolExecutor
+from functools import cache
+from itertools import tee
+from pathlib import Path
+
+from django.conf import settings
+from moonshine_voice import get_assets_path
+from pocketsphinx import LogMath, NGramModel, get_model_path
+
+from daytake.speech.acoustics import Samples, Signal, normalize_peak
+from daytake.speech.alignment import Aligner
+from daytake.speech.beam_search import search_beam
+from daytake.speech.chunks import Chunk, create_chunks
+from daytake.speech.detection import MIN_SPEECH_MS, SpeechDetector
+from daytake.speech.fillers import flag_fillers
+from daytake.speech.moonshine import MoonshineModel
+from daytake.speech.silences import find_silences
+from daytake.speech.transcript import Transcript, Word
+from daytake.speech.vocabulary import Vocabulary
+
+CHUNK_PEAK = 0.5
+
+
+class SpeechEngine:
+    def __init__(self, model_directory: Path, thread_count: int) -> None:
+        self._thread_count = thread_count
+        self._detector = SpeechDetector(model_directory)
+        self._model = MoonshineModel(model_directory)
+        self._language_model = NGramModel.readfile(get_model_path("en-us/en-us.lm.bin"))
+        self._log_math = LogMath()
+        self._aligner = Aligner()
+        self._aligner_lock = threading.Lock()
+
+    def transcribe_audio(
+        self, samples: Samples, expected_phrases: Iterable[str] = ()
+    ) -> Transcript:
+        """Transcribe 16 kHz mono `samples`, preferring the spelling of `expected_phrases`."""
+        signal = Signal(samples)
+        if signal.duration_ms < MIN_SPEECH_MS:
+            return Transcript(words=[], silences=[], levels=[])
+        vocabulary = Vocabulary(expected_phrases, self._get_log_probability)
+        pending_ranges, speech_ranges = tee(self._detector.detect_speech(signal))
+        with ThreadPoolExecutor(self._thread_count) as executor:
+            words_by_chunk = executor.map(
+                lambda chunk: self._transcribe_chunk(signal, chunk, vocabulary),
+                create_chunks(signal, pending_ranges),
+            )
+            words = flag_fillers(signal, [word for words in words_by_chunk for word in words])
+        silences = find_silences(signal, words, list(speech_ranges))
+        return Transcript(words=words, silences=silences, levels=signal.calculate_levels())
+
+    def _transcribe_chunk(self, signal: Signal, chunk: Chunk, vocabulary: Vocabulary) -> list[Word]:
+        samples = normalize_peak(chunk.get_samples(signal), CHUNK_PEAK)
+        for hypothesis in search_beam(self._model, samples, vocabulary.score_text):
+            texts = [text for text in hypothesis.text.split() if any(map(str.isalnum, text))]
+            with self._aligner_lock:
+                words = self._aligner.align_words(samples, texts) if texts else []
+            if words:
+                return [chunk.map_to_signal(word) for word in words]
+        return []
+
+    def _get_log_probability(self, word: str) -> float:
+        return float(self._log_math.log_to_ln(self._language_model.prob([word])))
+
+
+@cache
+def get_engine() -> SpeechEngine:
+    """Load the models once per process."""
+    directory = settings.SPEECH_MODEL_DIRECTORY or get_assets_path() / "tiny-en"
+    return SpeechEngine(Path(directory), settings.SPEECH_THREAD_COUNT)
