@@ -47,12 +47,15 @@ def start_connection(*, user_id: UUID, return_url: str) -> str:
     return get_login(settings.INSTAGRAM_LOGIN_MODE).build_authorization_url(state=state)
 
 
+def find_channel_by_state(state: str) -> Channel | None:
+    return Channel.objects.filter(oauth_state_hash=_hash_state(state)).first()
+
+
 def build_return_link(*, state: str, code: str) -> str:
     """Return the app link for Meta's callback. `code` is empty after a denial."""
-    state_hash = _hash_state(state)
-    channel = Channel.objects.filter(oauth_state_hash=state_hash).first()
+    channel = find_channel_by_state(state)
     return_url = channel.oauth_return_url if channel else settings.INSTAGRAM_RETURN_URLS[0]
-    result = encrypt_text(json.dumps([state_hash, code]))
+    result = encrypt_text(json.dumps([_hash_state(state), code]))
     return f"{return_url}?{urlencode({'result': result})}"
 
 

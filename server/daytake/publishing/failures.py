@@ -24,7 +24,7 @@ class Failure(models.TextChoices):
     )
     VIDEO_REJECTED = (
         "video_rejected",
-        "Instagram didn’t accept this video. Reels must be at least 3 seconds long.",
+        "Instagram didn’t accept this video. Retry, or edit the take and schedule it again.",
     )
     COVER_REJECTED = "cover_rejected", "Instagram didn’t accept the cover. Pick another frame."
     CAPTION_REJECTED = (

@@ -11,6 +11,8 @@ MAX_HASHTAG_COUNT = 30
 MAX_MENTION_COUNT = 20
 MIN_LEAD_TIME = timedelta(minutes=10)
 MAX_LEAD_TIME = timedelta(days=30)
+# A post that cannot start within this long after its time fails instead.
+MAX_LATENESS = timedelta(hours=6)
 
 HASHTAG_PATTERN = re.compile(r"#\w")
 # The lookbehind excludes email addresses.

@@ -55,10 +55,12 @@ class Post(BaseModel):
     lease_id = models.UUIDField(null=True, blank=True)
     started_at = models.DateTimeField(null=True, blank=True)
     deadline_at = models.DateTimeField(null=True, blank=True)
+    # Consecutive waits in the current step, which set the backoff.
     wait_count = models.PositiveSmallIntegerField(default=0)
-    crash_count = models.PositiveSmallIntegerField(default=0)
+    # Runs of the current step that have stored no result, such as those of a killed worker.
+    unfinished_run_count = models.PositiveSmallIntegerField(default=0)
     container_id = models.CharField(max_length=64, blank=True)
-    container_count = models.PositiveSmallIntegerField(default=0)
+    failed_container_count = models.PositiveSmallIntegerField(default=0)
 
     class Meta:
         constraints = [

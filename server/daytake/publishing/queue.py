@@ -112,6 +112,7 @@ def _list_items(
         return [QueueItem(take, next(iter(take.draft_posts), None)) for take in takes]
     statuses = [status for status, value in SECTION_BY_STATUS.items() if value == section]
     posts = Post.objects.filter(user_id=user_id, status__in=statuses).select_related("take")
+    posts = posts.defer("take__transcript", "take__cuts")
     return [QueueItem(post.take, post) for post in _sort_rows(posts, section, after)[:limit]]
 
 
@@ -121,7 +122,7 @@ def _filter_draft_takes(user_id: UUID) -> QuerySet[Take]:
     )
     draft_posts = Prefetch("posts", Post.objects.filter(status=Status.DRAFT), "draft_posts")
     takes = Take.objects.filter(~Exists(posts_past_draft), user_id=user_id)
-    return takes.prefetch_related(draft_posts)
+    return takes.defer("transcript", "cuts").prefetch_related(draft_posts)
 
 
 def _sort_rows(rows: QuerySet[Any], section: Section, after: Cursor | None) -> QuerySet[Any]:

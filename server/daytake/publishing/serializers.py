@@ -7,6 +7,7 @@ from daytake.publishing.failures import Failure
 from daytake.publishing.limits import find_caption_error, normalize_caption
 from daytake.publishing.models import Post, Status, StatusChange
 from daytake.publishing.queue import QueueItem, QueuePage, Section
+from daytake.takes import media
 from daytake.takes.models import Take
 
 SECTION_NAMES = [section.value for section in Section]
@@ -75,7 +76,7 @@ class QueueItemSerializer(serializers.Serializer[QueueItem]):
     post = PostSerializer(allow_null=True, help_text="Never a cancelled post.")
 
     def get_cover_url(self, item: QueueItem) -> str | None:
-        return None
+        return media.get_cover_url(item.take)
 
 
 class QueueItemDetailSerializer(QueueItemSerializer):
@@ -86,7 +87,7 @@ class QueueItemDetailSerializer(QueueItemSerializer):
     )
 
     def get_video_url(self, item: QueueItem) -> str | None:
-        return None
+        return media.get_video_url(item.take)
 
 
 class QueuePageSerializer(serializers.Serializer[QueuePage]):

@@ -1,5 +1,6 @@
 """The creator's actions on posts. Locks are taken in one order: the take, then its post."""
 
+from contextlib import suppress
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -11,11 +12,12 @@ from django.utils import timezone
 
 from daytake.common.errors import ApplicationError
 from daytake.instagram.models import Channel
-from daytake.publishing.failures import Failure
 from daytake.publishing.limits import validate_scheduled_time
 from daytake.publishing.models import Post, PublishAttempt, Status
 from daytake.publishing.states import can_transition, record_status_changes, transition_post
+from daytake.takes.media import is_upload_verified, retry_render
 from daytake.takes.models import Take
+from daytake.takes.selectors import lock_take
 
 CONFLICTS: dict[str, tuple[str, str]] = {
     Status.DRAFT: ("upload_required", "This take hasn’t finished uploading."),
@@ -39,7 +41,7 @@ def create_post(
 ) -> Post:
     """Create a draft, scheduled at once if the take is uploaded. It replaces the take's draft or
     failed post. A repeated `post_id` returns the existing post unchanged."""
-    take = get_object_or_404(Take.objects.select_for_update(), id=take_id, user_id=user_id)
+    take = lock_take(user_id=user_id, take_id=take_id)
     if existing_post := Post.objects.filter(id=post_id).first():
         if existing_post.take_id != take.id:
             raise Http404
@@ -64,8 +66,8 @@ def create_post(
     # An earlier post of this take may have reached Instagram unconfirmed.
     PublishAttempt.objects.filter(post__take=take).update(post=post)
     record_status_changes([post])
-    if is_uploaded(take):
-        _schedule_post(post, take)
+    if is_upload_verified(take):
+        transition_post(post, Status.SCHEDULED)
     return post
 
 
@@ -77,10 +79,12 @@ def reschedule_post(*, user_id: UUID, post_id: UUID, scheduled_at: datetime, **f
         raise create_conflict_error(post.status)
     validate_scheduled_time(scheduled_at, now=timezone.now())
     _get_connected_channel(user_id=user_id, channel_ids=[post.channel_id])
-    if post.status == Status.SCHEDULED or is_uploaded(take):
-        _schedule_post(post, take, scheduled_at=scheduled_at, **fields)
-    else:
-        transition_post(post, Status.DRAFT, scheduled_at=scheduled_at, **fields)
+    if post.status != Status.DRAFT and take.media_status == Take.MediaStatus.FAILED:
+        with suppress(ApplicationError):  # Without a stored file, the post waits as a draft.
+            retry_render(take)
+    is_ready = post.status == Status.SCHEDULED or is_upload_verified(take)
+    status = Status.SCHEDULED if is_ready else Status.DRAFT
+    transition_post(post, status, scheduled_at=scheduled_at, **fields)
     return post
 
 
@@ -93,9 +97,8 @@ def retry_post(*, user_id: UUID, post_id: UUID) -> Post:
     if post.status != Status.FAILED:
         raise create_conflict_error(post.status)
     _get_connected_channel(user_id=user_id, channel_ids=[post.channel_id])
-    if not is_uploaded(take):
-        raise create_conflict_error(Status.DRAFT)
-    _schedule_post(post, take, scheduled_at=timezone.now(), suggested=False)
+    retry_render(take)
+    transition_post(post, Status.SCHEDULED, scheduled_at=timezone.now(), suggested=False)
     return post
 
 
@@ -110,35 +113,14 @@ def cancel_post(*, user_id: UUID, post_id: UUID) -> Post:
     return post
 
 
-def schedule_draft(*, take: Take) -> None:
-    """Schedule the draft of a locked `take` whose upload has just been verified."""
-    post = lock_current_post(take)
-    if post is None or post.status != Status.DRAFT:
-        return
-    if post.scheduled_at <= timezone.now():
-        transition_post(post, Status.DRAFT, failure=Failure.TIME_PASSED)
-    elif not post.channel.is_connected:
-        transition_post(post, Status.DRAFT, failure=Failure.RECONNECT_CHANNEL)
-    else:
-        transition_post(post, Status.SCHEDULED)
-
-
 def lock_current_post(take: Take) -> Post | None:
     posts = Post.objects.select_for_update().exclude(status=Status.CANCELLED)
     return posts.filter(take=take).first()
 
 
-def is_uploaded(take: Take) -> bool:
-    return take.media_status in (Take.MediaStatus.RENDERING, Take.MediaStatus.RENDERED)
-
-
 def create_conflict_error(status: str) -> ApplicationError:
     code, message = CONFLICTS[status]
     return ApplicationError(code, message, status_code=409)
-
-
-def _schedule_post(post: Post, take: Take, **fields: Any) -> None:
-    transition_post(post, Status.SCHEDULED, **fields)
 
 
 def _lock_post_and_take(*, user_id: UUID, post_id: UUID) -> tuple[Post, Take]:

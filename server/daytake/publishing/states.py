@@ -26,9 +26,9 @@ NO_PROGRESS: dict[str, Any] = {
     "started_at": None,
     "deadline_at": None,
     "wait_count": 0,
-    "crash_count": 0,
+    "unfinished_run_count": 0,
     "container_id": "",
-    "container_count": 0,
+    "failed_container_count": 0,
 }
 
 

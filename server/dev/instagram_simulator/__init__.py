@@ -1,0 +1,1 @@
+"""A stand-in for Meta's OAuth pages and Graph API, written from their documentation."""
