@@ -24,9 +24,10 @@ class Block(CamelCaseModel):
     bottom: int
 
 
-class FontMetrics(CamelCaseModel):
-    """In font units. Phones lay text out by the `hhea` metrics, and libass by the `win` ones."""
+class Font(CamelCaseModel):
+    """Metrics in font units. Phones use `ascent` and `descent`, and libass the `win` pair."""
 
+    full_name: str
     units_per_em: int
     ascent: int
     descent: int
@@ -70,7 +71,7 @@ class Preset(CamelCaseModel):
 class CaptionDesign(CamelCaseModel):
     canvas: Canvas
     block: Block
-    fonts: dict[str, FontMetrics]
+    fonts: dict[str, Font]
     presets: dict[str, Preset]
 
 

@@ -25,10 +25,10 @@ TONE_MAP_FILTER = (
 # Instagram encodes the Reel again, so bitrate is spent to save time. At the maximum rate, the
 # longest take stays under Instagram's 300 MB.
 ENCODER_ARGUMENTS = (
-    *("-c:v", "libx264", "-preset", "superfast", "-crf", "20", "-bf", "0"),
+    *("-c:v", "libx264", "-preset", "superfast", "-crf", "21", "-bf", "0"),
     *("-maxrate", "12M", "-bufsize", "24M", "-g", str(2 * FRAME_RATE)),
     *("-colorspace", "bt709", "-color_primaries", "bt709", "-color_trc", "bt709"),
-    *("-color_range", "tv", "-c:a", "aac", "-b:a", "128k"),
+    *("-color_range", "tv", "-c:a", "aac", "-aac_coder", "fast", "-b:a", "128k"),
     # Metadata can hold the place where the take was recorded.
     *("-map_metadata", "-1", "-map_chapters", "-1"),
     *("-movflags", "+faststart", "-use_editlist", "0"),

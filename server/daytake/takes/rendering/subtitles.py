@@ -63,7 +63,7 @@ def create_subtitles(pages: Sequence[CaptionPage], *, style: str) -> SSAFile:
     )
     subtitles.styles = {
         name: SSAStyle(
-            fontname=preset.font,
+            fontname=DESIGN.fonts[preset.font].full_name,
             alignment=Alignment.BOTTOM_CENTER,
             borderstyle=border_style,
             outline=0,

@@ -60,6 +60,14 @@ def test_page_does_not_move_with_highlight(draw_page, style):
     assert get_caption_bounds(first) == get_caption_bounds(second)
 
 
+@pytest.mark.parametrize("style", DESIGN.presets)
+def test_text_uses_bundled_font(draw_page, style):
+    draw_page([["Text"]], style=style)
+
+    font = DESIGN.presets[style].font
+    assert f"-> {font}, 0, {font}" in draw_page.log
+
+
 def test_block_is_centred_above_its_bottom_edge(draw_page):
     left, top, right, bottom = get_caption_bounds(draw_page([["one"], ["two"]], style="boxed"))
 
