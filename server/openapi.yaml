@@ -602,6 +602,22 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /prompts/generate:
+    post:
+      operationId: generatePrompts
+      tags:
+      - prompts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GenerationResult'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /purchases:
     post:
       operationId: verifyPurchase
@@ -1315,6 +1331,16 @@ components:
       - renewalProductId
       - status
       - store
+    GenerationResult:
+      type: object
+      properties:
+        hotCount:
+          type: integer
+        slowCount:
+          type: integer
+      required:
+      - hotCount
+      - slowCount
     NewTopicRequest:
       type: object
       properties:

@@ -8,9 +8,9 @@ from typing import Any, TypeVar
 import httpx
 import structlog
 from django.conf import settings
-from django.db import connection
 from pydantic import BaseModel, Field, ValidationError
 
+from daytake.common.database import release_connection
 from daytake.common.errors import ApplicationError
 
 logger = structlog.get_logger(__name__)
@@ -79,8 +79,7 @@ def request_completion(
             "json_schema": {"name": schema_name, "schema": schema},
         },
     }
-    if not connection.in_atomic_block:
-        connection.close()
+    release_connection()
     try:
         choice = asyncio.run(_post_completion(body, timeout_seconds)).choices[0]
         if choice.finish_reason != "length":

@@ -40,6 +40,7 @@ class Prompt(BaseModel):
     context = models.TextField(blank=True)
     source_summary = models.TextField(blank=True)
     asked_at = models.DateTimeField(null=True)
+    ask_count = models.PositiveIntegerField(default=0)
     expires_at = models.DateTimeField(null=True)
     status = models.CharField(max_length=16, choices=Status.choices, default=Status.NEW)
     status_changed_at = models.DateTimeField(null=True)

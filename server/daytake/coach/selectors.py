@@ -8,7 +8,10 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from daytake.coach.models import Activity, Prompt
+from daytake.coach.slow_burns.generator import GenerationInput, PastPrompt, RecentActivity
 from daytake.profiles.models import Profile
+
+RECENT_ACTIVITY_COUNT = 50
 
 
 class RecordingHistory(TypedDict):
@@ -45,3 +48,35 @@ def get_recording_history(*, user_id: UUID) -> RecordingHistory:
         .distinct()
     )
     return {"timezone": timezone_name, "recorded_days": sorted(days)}
+
+
+def load_generation_input(*, user_id: UUID) -> GenerationInput | None:
+    """Return None if the user has no topics."""
+    profile = Profile.objects.filter(user_id=user_id).first()
+    topic_labels = list(profile.topics.values_list("label", flat=True)) if profile else []
+    if profile is None or not topic_labels:
+        return None
+
+    activities = (
+        Activity.objects.filter(user_id=user_id)
+        .order_by("-at")
+        .values_list("kind", "prompt__question", "prompt__topic_label", "prompt__category")
+    )
+    prompts = (
+        Prompt.objects.filter(user_id=user_id)
+        .order_by("-created_at")
+        .values_list("question", "template", "status")
+    )
+    return GenerationInput(
+        niche=profile.niche,
+        topic_labels=topic_labels,
+        experience_notes=profile.experience_notes,
+        recent_activities=[
+            RecentActivity(kind, question or "", topic_label or "", category or "")
+            for kind, question, topic_label, category in activities[:RECENT_ACTIVITY_COUNT]
+        ],
+        past_prompts=[
+            PastPrompt(question, template, status == Prompt.Status.DISMISSED)
+            for question, template, status in prompts
+        ],
+    )

@@ -1,19 +1,24 @@
+from typing import NoReturn
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.throttling import UserRateThrottle
 from rest_framework.views import APIView
 
 from daytake.accounts.authentication import get_user
 from daytake.coach import activity, selectors
+from daytake.coach.generation import generate_prompts
 from daytake.coach.serializers import (
     ActivityBatchSerializer,
+    GenerationResultSerializer,
     PromptFilterSerializer,
     PromptSerializer,
     PromptStatusSerializer,
     RecordingHistorySerializer,
 )
+from daytake.common.errors import ApplicationError
 from daytake.common.pagination import CursorPagination
 from daytake.common.validation import validate_input
 
@@ -39,6 +44,26 @@ class PromptListView(APIView):
             prompts = selectors.list_feed_prompts(user_id=user_id, prompt_type=prompt_type)
         page = paginator.paginate_queryset(prompts, request)
         return paginator.get_paginated_response(PromptSerializer(page, many=True).data)
+
+
+class GenerationThrottle(UserRateThrottle):
+    scope = "generation"
+    rate = "100/hour"
+
+
+class GenerationView(APIView):
+    throttle_classes = (GenerationThrottle,)
+
+    @extend_schema(
+        operation_id="generatePrompts", request=None, responses=GenerationResultSerializer
+    )
+    def post(self, request: Request) -> Response:
+        result = generate_prompts(user_id=get_user(request).id)
+        return Response(GenerationResultSerializer(result).data)
+
+    def throttled(self, request: Request, wait: float) -> NoReturn:
+        message = "That’s a lot of refreshing. Try again in a little while."
+        raise ApplicationError("throttled", message, status_code=429)
 
 
 class PromptView(APIView):

@@ -5,10 +5,14 @@ import json
 from collections.abc import Callable
 from typing import Any
 
+from dev.coach_simulator.prompt_replies import create_prompt_reply
+
 SLOW_REPLY_SECONDS = 45
 
 # Maps the name of the request's JSON schema to a function from its data to the reply.
-REPLY_FUNCTIONS: dict[str, Callable[[dict[str, Any]], dict[str, Any]]] = {}
+REPLY_FUNCTIONS: dict[str, Callable[[dict[str, Any]], dict[str, Any]]] = {
+    "slow_burns": create_prompt_reply,
+}
 
 
 async def create_completion(body: dict[str, Any], outcome: str) -> dict[str, Any]:

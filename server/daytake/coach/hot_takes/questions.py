@@ -1,0 +1,79 @@
+"""Finds the question in a comment or a title, and rejects what no creator would film."""
+
+import re
+
+from daytake.coach.text import LINK_PATTERN, capitalize_first, extract_terms, split_sentences
+
+MAX_ASKED_QUESTION_LENGTH = 160
+MIN_TERM_COUNT = 2
+
+AUXILIARY = r"(?:am|are|can|could|did|do|does|has|have|is|should|was|will|would)"
+SUBJECT = r"(?:i|you|u|we|it|they|there|this|that|anyone|someone|everyone)"
+# Many people leave out the question mark, so word order also marks a question.
+QUESTION_ORDER_PATTERN = re.compile(
+    rf"(?:(?:how|what|when|where|which|who|why)"
+    rf"(?:’?s| {AUXILIARY}| (?!an? )(?:\w+ ){{1,2}}{AUXILIARY} {SUBJECT})"
+    rf"|(?!do (?:it|this|that)\b){AUXILIARY} {SUBJECT}|any (?:tips|advice|ideas))\b",
+    re.IGNORECASE,
+)
+SPAM_PATTERN = re.compile(
+    r"\b(?:dm (?:me|us)|(?:message|text|inbox|follow) (?:me|us|back)"
+    r"|(?:my|our|in) (?:bio|page|profile)"
+    r"|whats ?app me|on telegram|promo(?:te|tion)? (?:it|code|on)|collab|ambassador|sugar daddy"
+    r"|(?:want|need|buy|free) (?:\w+ ){0,2}followers|(?:want to|wanna) (?:earn|make) \W?\d"
+    r"|(?:ignore|disregard) (?:\w+ ){0,3}instructions)\b|\+?\d(?:[ -]?\d){8,}",
+    re.IGNORECASE,
+)
+ABUSE_PATTERN = re.compile(
+    r"\b(?:f+[u*]+c?k\w*|\w*sh[i*]t(?:ty|s)?|b[i*]tch\w*|assholes?|bastards?|cunts?|whores?|sluts?"
+    r"|idiot\w*|morons?|retard\w*|fag\w*|nigg\w+|stfu|wtf|kys|kill yourself|shut up|nudes?|porn\w*"
+    r"|(?:you|u|you’?re|ur)(?: \w+){0,3} (?:ugly|fat|stupid|dumb|annoying|pathetic|disgusting"
+    r"|clown|fraud|liar|loser|scammer)(?= ?(?:[?!.,]|$| and\b| or\b)))\b",
+    re.IGNORECASE,
+)
+SMALL_TALK_PATTERN = re.compile(
+    r"\b(?:(?:who|anyone|anybody) else (?:is |was )?(?:here|watching)|who’?s (?:here|watching)"
+    r"|(?:are you|r u) (?:single|married)|marry me|(?:what|which)\b.* (?:song|filter)\b"
+    r"|where(?:’s| is| did| do)\b.* (?:that|your) (?:shirt|top|sweater|dress|necklace)"
+    r"|(?:how|so|isn’?t (?:this|that|she|he)) (?:\w+ )?(?:cute|cool|amazing|pretty|beautiful)\b"
+    r"|where do (?:you|u) live|how old are (?:you|u)|(?:did|have) (?:you|u) seen? this)",
+    re.IGNORECASE,
+)
+OPENING_PATTERN = re.compile(
+    r"^(?:[\s,:;-]|@[\w.]+|(?:hi|hey|hello)\b(?: [\w.]+(?=[,!:]))?|\w+ here[,:]"
+    r"|(?:i’?m|i am|my name is|this is) (?-i:[A-Z]\w+(?: [A-Z]\w+)?)(?:,| and\b)"
+    r"|(?:\w+ )?question ?[,:-]|(?:ok|okay|omg|but|so|also|and|wait|lol)\b)+",
+    re.IGNORECASE,
+)
+ENDING_PATTERN = re.compile(r"(?:[\s,.!]|[@#][\w.]+|\b(?:lol|pls|please|thanks|thx)\b)+$", re.I)
+SPELLINGS = {"i": "I", "im": "I’m", "u": "you", "ur": "your", "whats": "what’s", "dont": "don’t"}
+SPELLING_PATTERN = re.compile(rf"(?<![\w.’-])(?:{'|'.join(SPELLINGS)})(?![\w.-])")
+
+
+def is_unsuitable(text: str) -> bool:
+    return bool(SPAM_PATTERN.search(text) or ABUSE_PATTERN.search(text))
+
+
+def extract_comment_question(comment_text: str) -> str | None:
+    """Return the comment's first filmable question, without greetings, names or emoji."""
+    sentences = split_sentences(comment_text)
+    text = " ".join(sentences)
+    if is_unsuitable(text) or LINK_PATTERN.search(text):
+        return None
+    return next(filter(None, map(_extract_question, sentences)), None)
+
+
+def _extract_question(sentence: str) -> str | None:
+    if len(sentence) > 2 * MAX_ASKED_QUESTION_LENGTH:
+        return None
+    text, question_mark, _ = sentence.partition("?")
+    text = ENDING_PATTERN.sub("", OPENING_PATTERN.sub("", text))
+    if not question_mark and not QUESTION_ORDER_PATTERN.match(text):
+        return None
+    if "@" in text or SMALL_TALK_PATTERN.search(text):
+        return None
+    if len(text) >= MAX_ASKED_QUESTION_LENGTH or len(extract_terms(text)) < MIN_TERM_COUNT:
+        return None
+
+    text = text.lower() if text.isupper() else text
+    return capitalize_first(SPELLING_PATTERN.sub(lambda match: SPELLINGS[match[0]], text)) + "?"
