@@ -98,7 +98,9 @@ def _is_authorized(request: HttpRequest) -> bool:
 
 def _sign_payload(payload: dict[str, Any]) -> str:
     signed_date = _convert_to_epoch_ms(timezone.now())
-    return jwt.encode({**payload, "signedDate": signed_date}, jwt.Key.load(get_apple_key(), "ES256"))
+    return jwt.encode(
+        {**payload, "signedDate": signed_date}, jwt.Key.load(get_apple_key(), "ES256")
+    )
 
 
 def _convert_to_epoch_ms(moment: datetime) -> int:

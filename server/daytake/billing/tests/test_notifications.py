@@ -210,7 +210,10 @@ def test_a_play_notification_during_an_outage_asks_for_redelivery(play_customer,
     ("store", "body"),
     [
         (Store.APP_STORE, {"signedPayload": "not a JWS 🎬"}),
-        (Store.APP_STORE, {"signedPayload": jwt.encode({"notificationType": "TEST"}, UNRELATED_KEY)}),
+        (
+            Store.APP_STORE,
+            {"signedPayload": jwt.encode({"notificationType": "TEST"}, UNRELATED_KEY)},
+        ),
         (Store.PLAY_STORE, {"message": {"data": "not base64 🎬"}}),
         (
             Store.PLAY_STORE,

@@ -9,6 +9,7 @@
 
 <h2>Your subscription</h2>
 <p>Daytake needs a paid plan, which you buy from the App Store or Google Play. The price and period are shown before you buy. Your plan renews until you cancel it in your store account, at least 24 hours before the period ends. The store handles payments and refunds. Deleting the app or your account doesn’t cancel your plan.</p>
+<p>A free trial, where the store offers one, becomes a paid plan unless you cancel before it ends. When your plan ends, posts that you already scheduled still go out unless you stop them, and your takes and drafts are kept.</p>
 
 <h2>Your content</h2>
 <p>Your videos and words stay yours. You let us store, transcribe, edit and post them, only to do what you ask in the app. You need the rights to everything you post, and it must follow the law and Instagram’s rules.</p>
