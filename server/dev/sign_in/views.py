@@ -1,6 +1,5 @@
 import re
 
-from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -21,7 +20,7 @@ class LastEmailView(PublicAPIView):
     def get(self, request: Request) -> Response:
         email = find_last_email(recipient=request.query_params.get("to", ANY_RECIPIENT))
         if email is None:
-            raise NotFound
+            return Response(status=204)
         code_match = re.search(r"\d{6}", email["subject"])
         return Response({**email, "code": code_match and code_match[0]})
 
