@@ -23,9 +23,13 @@ MAX_CLOCK_SKEW = timedelta(hours=1)
 MIN_TITLE_WORD_COUNT = 4
 # One invitation for every headline, so that the same story is recognised as a duplicate.
 HEADLINE_TEMPLATE = "What’s your take on {headline}?"
+FIRST_PERSON_QUESTION_PATTERN = re.compile(r"(?:\w+ ){0,2}(?:am|can|do|should) I\b", re.IGNORECASE)
 TITLE_TAG_PATTERN = re.compile(r"^(?:\[[^\]]*\]\s*|Ask \w+:\s*)+|\s*\[[^\]]*\]$")
-PROMOTION_PATTERN = re.compile(
-    r"\b(?:sponsored|coupons?|promo codes?|\d+% off|megathread|(?:daily|weekly) \w* ?thread)\b",
+# Advertisements, recurring forum threads and crime reports.
+EXCLUDED_TITLE_PATTERN = re.compile(
+    r"\b(?:sponsored|coupons?|promo codes?|\d+% off"
+    r"|ask here|megathread|(?:daily|weekly) \w* ?thread"
+    r"|arrested|dies|killed|murder\w*|obituary|stabb\w+)\b",
     re.IGNORECASE,
 )
 
@@ -48,18 +52,29 @@ def create_feed_drafts(
     drafts = []
     labels = sorted(topic_labels, key=len, reverse=True)
     for entry in entries:
-        title = TITLE_TAG_PATTERN.sub("", entry.title)
+        title = _trim_title(entry.title)
         if not -MAX_CLOCK_SKEW <= now - entry.published_at <= MAX_ENTRY_AGE:
             continue
         if len(title.split()) < MIN_TITLE_WORD_COUNT or len(title) > MAX_ASKED_QUESTION_LENGTH:
             continue
-        if is_unsuitable(title) or PROMOTION_PATTERN.search(entry.title):
+        if is_unsuitable(title) or EXCLUDED_TITLE_PATTERN.search(entry.title):
             continue
         if label := next(
             (item for item in labels if _is_relevant(title, entry.summary, item)), None
         ):
             drafts.append(_create_draft(title, entry, label, now))
     return drafts
+
+
+def _trim_title(title: str) -> str:
+    """Remove forum tags, and whatever follows a question: "Is it over? Experts weigh in"."""
+    title = TITLE_TAG_PATTERN.sub("", title)
+    question, separator, _ = title.rpartition("? ")
+    if separator and not title.endswith("?") and len(question.split()) >= MIN_TITLE_WORD_COUNT:
+        return f"{question}?"
+    if "?" not in title and FIRST_PERSON_QUESTION_PATTERN.match(title):
+        return f"{title.rstrip('.!')}?"
+    return title
 
 
 def _is_relevant(title: str, summary: str, topic_label: str) -> bool:

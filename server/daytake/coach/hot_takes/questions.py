@@ -13,7 +13,8 @@ SUBJECT = r"(?:i|you|u|we|it|they|there|this|that|anyone|someone|everyone)"
 QUESTION_ORDER_PATTERN = re.compile(
     rf"(?:(?:how|what|when|where|which|who|why)"
     rf"(?:’?s| {AUXILIARY}| (?!an? )(?:\w+ ){{1,2}}{AUXILIARY} {SUBJECT})"
-    rf"|(?!do (?:it|this|that)\b){AUXILIARY} {SUBJECT}|any (?:tips|advice|ideas))\b",
+    rf"|(?!do (?:it|this|that)\b){AUXILIARY} {SUBJECT}"
+    r"|is|are|does|any (?:tips|advice|ideas))\b",
     re.IGNORECASE,
 )
 SPAM_PATTERN = re.compile(

@@ -5,7 +5,7 @@ import factory
 from django.utils import timezone
 
 from daytake.accounts.tests.factories import UserFactory
-from daytake.coach.models import Activity, Prompt
+from daytake.coach.models import Activity, GenerationState, Prompt
 
 
 class PromptFactory(factory.django.DjangoModelFactory):
@@ -39,3 +39,11 @@ class ActivityFactory(factory.django.DjangoModelFactory):
     kind = Activity.Kind.TAKE_RECORDED
     ref_id = factory.LazyFunction(uuid.uuid4)
     at = factory.LazyFunction(timezone.now)
+
+
+class GenerationStateFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = GenerationState
+
+    user = factory.SubFactory(UserFactory)
+    started_at = factory.LazyFunction(timezone.now)
