@@ -5,7 +5,6 @@ Each function runs in the transaction of that change, which holds the changed ro
 
 from uuid import UUID
 
-from django.db.models import QuerySet
 from django.utils import timezone
 
 from daytake.common.events import publish_change
@@ -57,13 +56,8 @@ def cancel_before_deletion(*, take: Take) -> None:
         publish_change(user_id=post.user_id, resource="posts")
 
 
-def cancel_channel_posts(*, channel: Channel) -> None:
-    posts = _lock_posts().filter(channel=channel, status__in=[Status.DRAFT, Status.SCHEDULED])
-    transition_posts(posts, Status.CANCELLED)
-
-
 def fail_channel_posts(*, channel: Channel) -> None:
-    posts = _lock_posts().filter(channel=channel, status=Status.SCHEDULED)
+    posts = channel.posts.filter(status=Status.SCHEDULED).select_for_update().order_by("id")
     transition_posts(posts, Status.FAILED, failure=Failure.RECONNECT_CHANNEL)
 
 
@@ -79,7 +73,3 @@ def stop_account_posts(*, user_id: UUID) -> None:
     # Takes first, which is the lock order of every other writer.
     list(Take.objects.select_for_update().filter(user_id=user_id).values_list("id"))
     Post.objects.filter(user_id=user_id).update(lease_id=None)
-
-
-def _lock_posts() -> QuerySet[Post]:
-    return Post.objects.select_for_update().order_by("id")

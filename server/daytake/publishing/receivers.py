@@ -6,7 +6,7 @@ from daytake.accounts.models import User
 from daytake.accounts.signals import account_deleting
 from daytake.instagram.models import Channel
 from daytake.instagram.signals import channel_data_deleting, channel_disconnected, channel_revoked
-from daytake.publishing import lifecycle
+from daytake.publishing import lifecycle, services
 from daytake.takes.models import Take
 from daytake.takes.signals import media_changing, render_finished, take_deleting, upload_verified
 
@@ -33,7 +33,7 @@ def handle_take_deleting(take: Take, **_: Any) -> None:
 
 @receiver(channel_disconnected)
 def handle_channel_disconnected(channel: Channel, **_: Any) -> None:
-    lifecycle.cancel_channel_posts(channel=channel)
+    services.cancel_pending_posts(user_id=channel.user_id)
 
 
 @receiver(channel_revoked)

@@ -1,5 +1,7 @@
+from datetime import datetime
 from typing import Any
 
+from django.utils import timezone
 from rest_framework import serializers
 
 from daytake.common.nullable_fields import BlankAsNullCharField, BlankAsNullChoiceField
@@ -21,17 +23,26 @@ class CaptionField(serializers.CharField):
         return caption
 
 
+class AwareDateTimeField(serializers.DateTimeField):
+    """Refuses a time without an offset, which would otherwise be read as UTC."""
+
+    def enforce_timezone(self, value: datetime) -> datetime:
+        if timezone.is_naive(value):
+            raise serializers.ValidationError("The time must include a UTC offset.")
+        return super().enforce_timezone(value)
+
+
 class CreatePostSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(source="post_id")
     take_id = serializers.UUIDField()
     channel_ids = serializers.ListField(child=serializers.UUIDField(), max_length=10)
     caption = CaptionField(allow_blank=True)
-    scheduled_at = serializers.DateTimeField()
+    scheduled_at = AwareDateTimeField()
     suggested = serializers.BooleanField()
 
 
 class ReschedulePostSerializer(serializers.Serializer[Any]):
-    scheduled_at = serializers.DateTimeField()
+    scheduled_at = AwareDateTimeField()
     suggested = serializers.BooleanField()
     caption = CaptionField(allow_blank=True, required=False)
 

@@ -14,7 +14,12 @@ from daytake.common.errors import ApplicationError
 from daytake.instagram.models import Channel
 from daytake.publishing.limits import validate_scheduled_time
 from daytake.publishing.models import Post, PublishAttempt, Status
-from daytake.publishing.states import can_transition, record_status_changes, transition_post
+from daytake.publishing.states import (
+    can_transition,
+    record_status_changes,
+    transition_post,
+    transition_posts,
+)
 from daytake.takes.media import is_upload_verified, retry_render
 from daytake.takes.models import Take
 from daytake.takes.selectors import lock_take
@@ -111,6 +116,13 @@ def cancel_post(*, user_id: UUID, post_id: UUID) -> Post:
         raise create_conflict_error(post.status)
     transition_post(post, Status.CANCELLED)
     return post
+
+
+@transaction.atomic
+def cancel_pending_posts(*, user_id: UUID) -> None:
+    """Cancel the posts that would go out without the creator's action."""
+    posts = Post.objects.filter(user_id=user_id, status__in=[Status.DRAFT, Status.SCHEDULED])
+    transition_posts(posts.select_for_update().order_by("id"), Status.CANCELLED)
 
 
 def lock_current_post(take: Take) -> Post | None:

@@ -4,6 +4,7 @@ from daytake.publishing import views
 
 urlpatterns = [
     path("posts", views.CreatePostView.as_view()),
+    path("posts/cancel-scheduled", views.CancelScheduledPostsView.as_view()),
     path("posts/counts", views.PostCountsView.as_view()),
     path("posts/times", views.PostTimesView.as_view()),
     path("posts/<uuid:post_id>/cancel", views.CancelPostView.as_view()),

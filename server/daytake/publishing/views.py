@@ -57,6 +57,15 @@ class CancelPostView(APIView):
         return Response(PostSerializer(post).data)
 
 
+class CancelScheduledPostsView(APIView):
+    permission_classes = [IsAuthenticated]
+
+    @extend_schema(operation_id="cancelScheduledPosts", request=None, responses={204: None})
+    def post(self, request: Request) -> Response:
+        services.cancel_pending_posts(user_id=get_user(request).id)
+        return Response(status=204)
+
+
 class PostTimesView(APIView):
     @extend_schema(operation_id="getPostTimes", responses=PostTimesSerializer)
     def get(self, request: Request) -> Response:

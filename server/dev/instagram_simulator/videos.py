@@ -18,6 +18,9 @@ MAX_SIZE_BYTES = 300 * 1000 * 1000
 UNREACHABLE_SUBCODE = 2207052
 FORMAT_SUBCODE = 2207026
 
+# A key contains the hash of its content, so each distinct file is probed once.
+_report_by_key: dict[str, dict[str, Any]] = {}
+
 
 class VideoError(Exception):
     def __init__(self, subcode: int, message: str) -> None:
@@ -39,7 +42,9 @@ def fetch_video(url: str) -> Video:
     if not storage.exists(key):
         storage.write_object(key, BytesIO(content))
 
-    report = _probe_video(storage.path(key))
+    if key not in _report_by_key:
+        _report_by_key[key] = _probe_video(storage.path(key))
+    report = _report_by_key[key]
     if violations := _list_violations(content, report):
         raise VideoError(FORMAT_SUBCODE, f"Unsupported video: {', '.join(violations)}")
     return Video(key=key, duration_ms=float(report["format"]["duration"]) * 1000)
@@ -59,9 +64,7 @@ def _get_http_client() -> httpx.Client:
     return httpx.Client(timeout=15, trust_env=False)
 
 
-@cache
 def _probe_video(path: str) -> dict[str, Any]:
-    """Cached, because `path` contains the hash of the file's content."""
     command = ["ffprobe", "-v", "error", "-f", "mov", "-of", "json"]
     result = subprocess.run(
         [*command, "-show_format", "-show_streams", path],
