@@ -410,6 +410,18 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /posts/cancel-scheduled:
+    post:
+      operationId: cancelScheduledPosts
+      tags:
+      - posts
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /posts/counts:
     get:
       operationId: getPostCounts
