@@ -119,6 +119,65 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /brand-check:
+    post:
+      operationId: runBrandCheck
+      tags:
+      - brand-check
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RunBrandCheckRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BrandCheck'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /brand-guidelines:
+    get:
+      operationId: getBrandGuidelines
+      tags:
+      - brand-guidelines
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BrandGuidelines'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: saveBrandGuidelines
+      tags:
+      - brand-guidelines
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BrandGuidelinesRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BrandGuidelines'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /channels:
     get:
       operationId: listChannels
@@ -847,6 +906,29 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /takes/{takeId}/brand-check:
+    get:
+      operationId: getBrandCheck
+      parameters:
+      - in: path
+        name: takeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - takes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BrandCheckState'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /takes/{takeId}/media:
     delete:
       operationId: deleteTakeMedia
@@ -1113,6 +1195,103 @@ components:
           minLength: 1
       required:
       - signedPayload
+    BrandCheck:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        takeId:
+          type: string
+          format: uuid
+        score:
+          type: integer
+          maximum: 100
+          minimum: 0
+          nullable: true
+          description: Null if nothing could be checked.
+        flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/BrandFlag'
+        checkedGuidelineCount:
+          type: integer
+        uncheckedGuidelines:
+          type: array
+          items:
+            type: string
+        checkedText:
+          type: string
+          description: The checked words, joined by spaces.
+        guidelinesUpdatedAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - checkedGuidelineCount
+      - checkedText
+      - createdAt
+      - flags
+      - guidelinesUpdatedAt
+      - id
+      - score
+      - takeId
+      - uncheckedGuidelines
+    BrandCheckState:
+      type: object
+      properties:
+        check:
+          allOf:
+          - $ref: '#/components/schemas/BrandCheck'
+          nullable: true
+      required:
+      - check
+    BrandFlag:
+      type: object
+      properties:
+        phrase:
+          type: string
+        guideline:
+          type: string
+        suggestion:
+          type: string
+        startMs:
+          type: integer
+          nullable: true
+          description: Null if `phrase` is required and was not said.
+        endMs:
+          type: integer
+          nullable: true
+      required:
+      - endMs
+      - guideline
+      - phrase
+      - startMs
+      - suggestion
+    BrandGuidelines:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 5000
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - text
+      - updatedAt
+    BrandGuidelinesRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 5000
+      required:
+      - text
     CalendarPost:
       type: object
       properties:
@@ -2009,6 +2188,23 @@ components:
       required:
       - scheduledAt
       - suggested
+    RunBrandCheckRequest:
+      type: object
+      properties:
+        takeId:
+          type: string
+          format: uuid
+        words:
+          type: array
+          items:
+            $ref: '#/components/schemas/WordRequest'
+          description: 'The words that will be posted: spelling fixes applied, cut
+            words left out.'
+          maxItems: 2000
+          minItems: 1
+      required:
+      - takeId
+      - words
     Session:
       type: object
       properties:

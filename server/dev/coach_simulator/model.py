@@ -5,12 +5,14 @@ import json
 from collections.abc import Callable
 from typing import Any
 
+from dev.coach_simulator.brand_check import create_brand_check_reply
 from dev.coach_simulator.prompt_replies import create_prompt_reply
 
 SLOW_REPLY_SECONDS = 45
 
 # Maps the name of the request's JSON schema to a function from its data to the reply.
 REPLY_FUNCTIONS: dict[str, Callable[[dict[str, Any]], dict[str, Any]]] = {
+    "brand_check": create_brand_check_reply,
     "slow_burns": create_prompt_reply,
 }
 
