@@ -54,6 +54,8 @@ class GraphClient:
     graph_url: str
     account_id: str
     token: str = field(repr=False)
+    # For each read. None means INSTAGRAM_TIMEOUT_SECONDS.
+    read_timeout_seconds: float | None = None
 
     def create_container(self, *, video_url: str, caption: str, cover_time_ms: int) -> str:
         form = {
@@ -100,7 +102,12 @@ class GraphClient:
     def _get(self, path: str, response_type: type[PayloadT], **params: Any) -> PayloadT:
         url = build_graph_url(self.graph_url, path)
         return send_request(
-            "GET", url, response_type=response_type, token=self.token, params=params
+            "GET",
+            url,
+            response_type=response_type,
+            token=self.token,
+            params=params,
+            timeout_seconds=self.read_timeout_seconds,
         )
 
     def _post(self, path: str, form: dict[str, Any]) -> Identifier:

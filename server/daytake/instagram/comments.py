@@ -1,9 +1,12 @@
 """Comments on the creator's own media, in which the coach finds the audience's questions."""
 
-from dataclasses import dataclass
-from datetime import datetime
+from dataclasses import dataclass, replace
+from datetime import datetime, timedelta
 from uuid import UUID
 
+from django.utils import timezone
+
+from daytake.common.database import release_connection
 from daytake.instagram.channels import create_graph_client, revoke_channel
 from daytake.instagram.errors import ErrorKind, InstagramError
 from daytake.instagram.models import Channel
@@ -11,6 +14,9 @@ from daytake.instagram.models import Channel
 __all__ = ["Comment", "InstagramError", "fetch_recent_comments"]
 
 MEDIA_COUNT = 5
+# A feed refresh waits for the comments. Together these limit that wait to 8 s.
+LAST_REQUEST_START = timedelta(seconds=4)
+REQUEST_TIMEOUT_SECONDS = 4
 
 
 @dataclass(frozen=True)
@@ -39,7 +45,9 @@ def fetch_recent_comments(*, user_id: UUID) -> list[Comment]:
 
 
 def _fetch_comments(channel: Channel) -> list[Comment]:
-    client = create_graph_client(channel)
+    client = replace(create_graph_client(channel), read_timeout_seconds=REQUEST_TIMEOUT_SECONDS)
+    release_connection()
+    deadline = timezone.now() + LAST_REQUEST_START
     return [
         Comment(
             id=comment.id,
@@ -50,7 +58,7 @@ def _fetch_comments(channel: Channel) -> list[Comment]:
             is_reel=media.is_reel,
         )
         for media_index, media in enumerate(client.fetch_newest_media(limit=MEDIA_COUNT))
-        if media.comments_count
+        if media.comments_count and timezone.now() < deadline
         for comment in client.fetch_comments(media.id)
         if comment.text and comment.username != channel.handle
     ]

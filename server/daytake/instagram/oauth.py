@@ -15,9 +15,10 @@ from uuid import UUID
 
 from cryptography.fernet import InvalidToken
 from django.conf import settings
-from django.db import connection, transaction
+from django.db import transaction
 from django.utils import timezone
 
+from daytake.common.database import release_connection
 from daytake.common.errors import ApplicationError
 from daytake.instagram import channels
 from daytake.instagram.client import GraphClient
@@ -63,9 +64,7 @@ def complete_connection(*, user_id: UUID, result: str) -> Channel:
     """Return the channel, either connected or in the error state with the reason."""
     state_hash, code = _decrypt_result(result)
     attempt = _consume_state(user_id=user_id, state_hash=state_hash)
-    if not connection.in_atomic_block:
-        # Returns the connection to the pool for the duration of the requests to Meta.
-        connection.close()
+    release_connection()
 
     try:
         account, token = _authorize_account(code)

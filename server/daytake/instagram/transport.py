@@ -35,6 +35,7 @@ def send_request(
     token: str | None = None,
     params: dict[str, Any] | None = None,
     form: dict[str, Any] | None = None,
+    timeout_seconds: float | None = None,
 ) -> PayloadT:
     # `from None`: the original exceptions can quote URLs and bodies, which hold secrets.
     try:
@@ -44,7 +45,7 @@ def send_request(
             params=params,
             data=form,
             headers={"Authorization": f"Bearer {token}"} if token else None,
-            timeout=settings.INSTAGRAM_TIMEOUT_SECONDS,
+            timeout=timeout_seconds or settings.INSTAGRAM_TIMEOUT_SECONDS,
         )
     except httpx.HTTPError as error:
         raise InstagramError(ErrorKind.UNKNOWN, f"transport={type(error).__name__}") from None

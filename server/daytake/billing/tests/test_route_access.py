@@ -41,6 +41,7 @@ OPERATIONS_WITHOUT_ENTITLEMENT = {
     # Stopping posts and deleting data.
     "GET /posts/counts",
     "POST /posts/{postId}/cancel",
+    "POST /posts/cancel-scheduled",
     "GET /channels",
     "POST /channels/instagram/cancel",
     "POST /channels/instagram/disconnect",

@@ -1,7 +1,7 @@
 import pytest
 
 from daytake.instagram.comments import InstagramError, fetch_recent_comments
-from dev.instagram_simulator.tests.fixtures import respond_with_error
+from dev.instagram_simulator.tests.fixtures import forward_request, respond_with_error
 
 
 def test_user_without_a_channel_has_no_comments(user):
@@ -19,6 +19,18 @@ def test_creators_own_comments_are_left_out(meta, channel):
     comments = fetch_recent_comments(user_id=channel.user_id)
 
     assert "What should I cover next?" not in [comment.text for comment in comments]
+
+
+def test_slow_responses_leave_out_older_media(meta, channel, clock):
+    def forward_slowly(request):
+        clock.shift(4)
+        return forward_request(request)
+
+    meta.intercept("/comments", forward_slowly)
+
+    comments = fetch_recent_comments(user_id=channel.user_id)
+
+    assert {comment.media_index for comment in comments} == {0}
 
 
 @pytest.mark.parametrize(("code", "expected_state"), [(190, "error"), (10, "connected")])
