@@ -6,7 +6,7 @@ from uuid import UUID
 
 import structlog
 from django.core.cache import cache
-from django.db import connection, transaction
+from django.db import transaction
 from django.utils import timezone
 
 from daytake.billing.check_schedule import RETRY_INTERVAL
@@ -15,6 +15,7 @@ from daytake.billing.selectors import has_entitlement
 from daytake.billing.stores import app_store, play_store
 from daytake.billing.stores.base import PurchaseNotFoundError, StorePurchase, StoreUnavailableError
 from daytake.billing.subscriptions import save_purchase
+from daytake.common.database import release_connection
 from daytake.common.errors import ApplicationError
 
 logger = structlog.get_logger(__name__)
@@ -117,7 +118,7 @@ def is_purchase_id_valid(*, store: str, purchase_id: str) -> bool:
 def _fetch_purchase(store: str, purchase_id: str) -> StorePurchase:
     if not is_purchase_id_valid(store=store, purchase_id=purchase_id):
         raise PurchaseNotFoundError
-    _release_database_connection()
+    release_connection()
     if store == Store.APP_STORE:
         return app_store.fetch_purchase(purchase_id)
     return play_store.fetch_purchase(purchase_id)
@@ -125,7 +126,7 @@ def _fetch_purchase(store: str, purchase_id: str) -> StorePurchase:
 
 def _acknowledge_purchase(purchase: StorePurchase, subscription: Subscription) -> None:
     """Google refunds a purchase that is not acknowledged within three days, so retry early."""
-    _release_database_connection()
+    release_connection()
     try:
         play_store.acknowledge_purchase(purchase)
     except StoreUnavailableError as error:
@@ -133,8 +134,3 @@ def _acknowledge_purchase(purchase: StorePurchase, subscription: Subscription) -
         Subscription.objects.filter(id=subscription.id).update(
             next_check_at=timezone.now() + RETRY_INTERVAL
         )
-
-
-def _release_database_connection() -> None:
-    if not connection.in_atomic_block:
-        connection.close()
