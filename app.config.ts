@@ -1,0 +1,8 @@
+import type { ConfigContext } from 'expo/config';
+
+/** Adds what depends on the deployment: passkeys belong to the API's domain. */
+export default function createConfig({ config }: ConfigContext): ConfigContext['config'] {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  const associatedDomains = apiUrl ? [`webcredentials:${new URL(apiUrl).hostname}`] : [];
+  return { ...config, ios: { ...config.ios, associatedDomains } };
+}

@@ -1,0 +1,3 @@
+export function AccountControls(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function InstagramControls(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReminderControls(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+<!doctype html><title>Blank page for test set-up</title>

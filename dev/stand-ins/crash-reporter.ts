@@ -1,0 +1,7 @@
+import type { CrashReporter } from '@/services/crash-reporter';
+
+import type { StandInContext } from './stand-in-context';
+
+export function createCrashReporterStandIn(_context: StandInContext): CrashReporter {
+  return {};
+}

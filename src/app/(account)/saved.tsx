@@ -1,0 +1,1 @@
+export { SavedPromptsScreen as default } from '@/features/feed/saved-prompts-screen';

@@ -1,0 +1,77 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { CONTROL_HEIGHT, SPACING } from '@/theme/tokens';
+import { useColors } from '@/theme/use-colors';
+
+import { Icon } from './icon';
+import { Text } from './text';
+
+interface ListRowProps {
+  label: string;
+  icon?: LucideIcon;
+  description?: string;
+  value?: string;
+  /** Replaces the chevron of a pressable row. Pass null for a row that opens no screen. */
+  trailing?: ReactNode;
+  destructive?: boolean;
+  disabled?: boolean;
+  onPress?(): void;
+}
+
+export function ListRow({ label, icon, description, value, trailing, destructive, disabled, onPress }: ListRowProps): ReactElement {
+  const colors = useColors();
+  const enabledColor = destructive ? 'danger' : 'text';
+  const color = disabled ? 'textSecondary' : enabledColor;
+  const chevron = onPress && <Icon icon={ChevronRight} size={18} color="textSecondary" />;
+
+  const content = (
+    <>
+      {icon && <Icon icon={icon} size={22} color={color} />}
+      <View style={value ? styles.shortText : styles.text}>
+        <Text variant="callout" color={color}>
+          {label}
+        </Text>
+        {description ? (
+          <Text variant="footnote" color="textSecondary">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing === undefined ? chevron : trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={[label, description, value].filter(Boolean).join(', ')}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.surfaceRaised }]}>
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1 },
+  shortText: { flexShrink: 1 },
+  value: { flex: 1, minWidth: 40, textAlign: 'right' },
+});

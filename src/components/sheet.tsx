@@ -1,0 +1,81 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/tokens';
+import { useColors } from '@/theme/use-colors';
+
+import { Text } from './text';
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user closes the sheet by a drag, the backdrop or Android's Back. */
+  onClose(): void;
+  title?: string;
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content. It renders at the app's root, outside local contexts. */
+export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (isOpen === isPresentedRef.current) return;
+    isPresentedRef.current = isOpen;
+    if (isOpen) modalRef.current?.present();
+    else modalRef.current?.dismiss();
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen, onClose]);
+
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + SPACING.xl}
+      onDismiss={handleDismiss}
+      backdropComponent={Backdrop}
+      backgroundStyle={{ backgroundColor: colors.sheet, borderRadius: RADIUS.sheet }}
+      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}>
+      <BottomSheetScrollView showsVerticalScrollIndicator={false}>
+        <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
+          {title ? (
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} accessibilityLabel={t('close')} />;
+}
+
+const styles = StyleSheet.create({
+  handle: { width: 36, height: 5 },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,100 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { createContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ANIMATION_DURATION_MS, RADIUS, SCREEN_MARGIN, SPACING, TOUCH_TARGET } from '@/theme/tokens';
+import { useColors } from '@/theme/use-colors';
+import { useRequiredContext } from '@/utils/use-required-context';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+/** Keeps the toast below a screen's header, whose buttons stay usable. */
+const HEADER_CLEARANCE = 60;
+
+export interface Toast {
+  message: string;
+  tone?: 'success' | 'error';
+  icon?: LucideIcon;
+  action?: { label: string; onPress(): void };
+}
+
+const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+
+/** Returns the function that shows a toast, which replaces the current one. */
+export function useShowToast(): (toast: Toast) => void {
+  return useRequiredContext(ToastContext, 'ToastContext');
+}
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.action || toast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <ToastView key={toast.message} toast={toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss(): void }): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { message, tone, icon, action } = toast;
+
+  return (
+    <View style={[styles.layer, { top: insets.top + HEADER_CLEARANCE }]}>
+      <Animated.View role="status" entering={FadeInUp.duration(ANIMATION_DURATION_MS)} style={[styles.toast, { backgroundColor: colors.text }]}>
+        <Icon icon={icon ?? (tone === 'error' ? CircleAlert : CircleCheck)} size={18} color="background" />
+        <Text variant="bodyMedium" color="background" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            label={action.label}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+            style={styles.action}>
+            <Text variant="bodyStrong" color="background" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, alignItems: 'center', pointerEvents: 'box-none' },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    boxShadow: '0 6px 24px rgba(0, 0, 0, 0.25)',
+    pointerEvents: 'box-none',
+  },
+  message: { flexShrink: 1, paddingVertical: SPACING.md, pointerEvents: 'none' },
+  action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center', paddingLeft: SPACING.sm },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,3 @@
+export function AccountOffers(): null {
+  return null;
+}

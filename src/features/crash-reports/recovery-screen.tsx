@@ -1,0 +1,1 @@
+export { ErrorBoundary as RecoveryScreen } from 'expo-router';

@@ -1,0 +1,56 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ErrorState } from '@/components/error-state';
+import { Screen } from '@/components/screen';
+import { AccountOffers } from '@/features/account/account-offers';
+import { useProfileQuery } from '@/features/profile/profile-queries';
+import { ReminderSync } from '@/features/reminder/reminder-sync';
+
+import { renderGatedScreen } from './gated-screen';
+import { LaunchScreen } from './launch-screen';
+
+const RECORDER_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+
+export function AccountStack(): ReactElement {
+  const { data, error, isPaused, refetch } = useProfileQuery();
+
+  if (!data && (error || isPaused)) {
+    return (
+      <Screen>
+        <ErrorState error={error} onRetry={refetch} />
+      </Screen>
+    );
+  }
+  if (!data) return <LaunchScreen />;
+
+  const isOnboarded = data.profile !== null;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={renderGatedScreen}>
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+          <Stack.Screen name="record" options={RECORDER_OPTIONS} />
+          <Stack.Screen name="saved" />
+          <Stack.Screen name="takes/[id]/index" />
+          <Stack.Screen name="takes/[id]/schedule" />
+          <Stack.Screen name="takes/[id]/post" />
+          <Stack.Screen name="settings/profile" />
+          <Stack.Screen name="settings/topics" />
+          <Stack.Screen name="settings/experience" />
+          <Stack.Screen name="settings/brand-guidelines" />
+          <Stack.Screen name="settings/reminder" />
+          <Stack.Screen name="settings/channels" />
+          <Stack.Screen name="settings/subscription" />
+          <Stack.Screen name="settings/passkeys" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="onboarding" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Screen name="settings/delete-account" />
+      </Stack>
+      {isOnboarded && <ReminderSync />}
+      {isOnboarded && <AccountOffers />}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function useFailedPostCount(): number {
+  return 0;
+}

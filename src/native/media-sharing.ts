@@ -1,0 +1,5 @@
+import type { MediaSharing } from '@/services/media-sharing';
+
+export function createNativeMediaSharing(): MediaSharing {
+  return {};
+}

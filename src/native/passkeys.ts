@@ -1,0 +1,5 @@
+import type { Passkeys } from '@/services/passkeys';
+
+export function createNativePasskeys(): Passkeys {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type MediaSharing = Record<string, never>;

@@ -1,0 +1,1 @@
+export type Passkeys = Record<string, never>;

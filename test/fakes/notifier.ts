@@ -1,0 +1,5 @@
+import type { Notifier } from '@/services/notifier';
+
+export function createFakeNotifier(): Notifier {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Uploader } from '@/services/uploader';
+
+export function createFakeUploader(): Uploader {
+  return {};
+}
