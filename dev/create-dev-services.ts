@@ -25,7 +25,9 @@ const DEMO_LATENCY_MS = 150;
 export async function createDevServices(): Promise<Services> {
   await loadDevSettings();
   const transport = addOfflineSwitch(
-    IS_DEMO ? new FakeServer({ latencyMs: DEMO_LATENCY_MS }).transport : createHttpTransport(API_URL),
+    IS_DEMO
+      ? new FakeServer({ latencyMs: DEMO_LATENCY_MS }).transport
+      : createHttpTransport(API_URL),
   );
   const context = { transport, isDemo: IS_DEMO };
   const billing = createBillingStandIn(context);

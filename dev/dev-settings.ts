@@ -3,7 +3,11 @@ import { createStore, useStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 const store = createStore<Record<string, unknown>>()(
-  persist(() => ({}), { name: 'dev-settings', storage: createJSONStorage(() => AsyncStorage), skipHydration: true }),
+  persist(() => ({}), {
+    name: 'dev-settings',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
 );
 
 /** A value that the dev controls and end-to-end tests set, and that survives a reload. */

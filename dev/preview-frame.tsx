@@ -22,7 +22,9 @@ export function PreviewFrame({ children }: PropsWithChildren): ReactElement {
   return (
     <View style={isWide ? [styles.page, { backgroundColor: colors.surface }] : styles.fill}>
       {isWide && <View style={styles.fill} />}
-      <View style={isWide ? [styles.phone, { borderColor: colors.border }] : styles.fill}>{children}</View>
+      <View style={isWide ? [styles.phone, { borderColor: colors.border }] : styles.fill}>
+        {children}
+      </View>
       {isWide && (
         <ScrollView style={styles.panel} contentContainerStyle={styles.controls}>
           <Text variant="heading">Dev controls</Text>
@@ -39,8 +41,21 @@ export function PreviewFrame({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  page: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xl, padding: SPACING.md },
-  phone: { width: 390 + 2 * BEZEL_WIDTH, height: '100%', maxHeight: 844 + 2 * BEZEL_WIDTH, borderWidth: BEZEL_WIDTH, borderRadius: 36, overflow: 'hidden' },
+  page: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xl,
+    padding: SPACING.md,
+  },
+  phone: {
+    width: 390 + 2 * BEZEL_WIDTH,
+    height: '100%',
+    maxHeight: 844 + 2 * BEZEL_WIDTH,
+    borderWidth: BEZEL_WIDTH,
+    borderRadius: 36,
+    overflow: 'hidden',
+  },
   panel: { flex: 1, minWidth: 280, maxHeight: '100%' },
   controls: { maxWidth: 360, gap: SPACING.lg },
 });

@@ -2,6 +2,8 @@ import { SESSION_KEY } from '@/features/session/session-storage';
 import type { ExternalLinks } from '@/services/external-links';
 import type { SecureStore } from '@/services/secure-store';
 import type { Services } from '@/services/services';
+import { FakeServer, type FakeServerOptions } from '@dev/fake-server/fake-server';
+import { FAKE_SESSION } from '@dev/fake-server/fake-state';
 
 import { createFakeBilling } from './fakes/billing';
 import { createFakeCamera } from './fakes/camera';
@@ -12,8 +14,6 @@ import { createFakeNotifier } from './fakes/notifier';
 import { createFakePasskeys } from './fakes/passkeys';
 import { createFakeUploader } from './fakes/uploader';
 import { createFakeVideoEditor } from './fakes/video-editor';
-import { FakeServer, type FakeServerOptions } from '@dev/fake-server/fake-server';
-import { FAKE_SESSION } from '@dev/fake-server/fake-state';
 
 export interface TestDevice {
   server: FakeServer;
@@ -21,7 +21,10 @@ export interface TestDevice {
 }
 
 /** Returns a phone with fake services, signed in to an onboarded subscriber unless stated. */
-export function createTestDevice({ isSignedIn = true, ...serverOptions }: FakeServerOptions & { isSignedIn?: boolean } = {}): TestDevice {
+export function createTestDevice({
+  isSignedIn = true,
+  ...serverOptions
+}: FakeServerOptions & { isSignedIn?: boolean } = {}): TestDevice {
   const server = new FakeServer(serverOptions);
   const services = createFakeServices(server);
   if (isSignedIn) void services.secureStore.setItem(SESSION_KEY, JSON.stringify(FAKE_SESSION));

@@ -7,7 +7,10 @@ import { useColors } from '@/theme/use-colors';
 
 import { useDevSetting, type DevSetting } from '../dev-settings';
 
-export function ControlGroup({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+export function ControlGroup({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>): ReactElement {
   return (
     <View role="group" aria-label={title} style={styles.group}>
       <Text variant="sectionLabel" color="textSecondary">
@@ -18,10 +21,24 @@ export function ControlGroup({ title, children }: PropsWithChildren<{ title: str
   );
 }
 
-export function ControlButton({ label, selected, onPress }: { label: string; selected?: boolean; onPress(): void }): ReactElement {
+export function ControlButton({
+  label,
+  selected,
+  onPress,
+}: {
+  label: string;
+  selected?: boolean;
+  onPress(): void;
+}): ReactElement {
   const colors = useColors();
   return (
-    <Pressable role="button" onPress={() => onPress()} style={({ pressed }) => [styles.button, { backgroundColor: selected ? colors.text : colors.background, opacity: pressed ? 0.6 : 1 }]}>
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: selected ? colors.text : colors.background, opacity: pressed ? 0.6 : 1 },
+      ]}>
       <Text variant="footnoteStrong" color={selected ? 'background' : 'text'}>
         {label}
       </Text>
@@ -36,12 +53,21 @@ interface SettingControlProps<Value> {
   options: Record<string, Value>;
 }
 
-export function SettingControl<Value>({ title, setting, options }: SettingControlProps<Value>): ReactElement {
+export function SettingControl<Value>({
+  title,
+  setting,
+  options,
+}: SettingControlProps<Value>): ReactElement {
   const currentValue = useDevSetting(setting);
   return (
     <ControlGroup title={title}>
       {Object.entries(options).map(([label, value]) => (
-        <ControlButton key={label} label={label} selected={value === currentValue} onPress={() => setting.set(value)} />
+        <ControlButton
+          key={label}
+          label={label}
+          selected={value === currentValue}
+          onPress={() => setting.set(value)}
+        />
       ))}
     </ControlGroup>
   );

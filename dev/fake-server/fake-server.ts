@@ -14,13 +14,13 @@ import { createTakeRoutes } from './routes/take-routes';
 import { createTranscriptionRoutes } from './routes/transcription-routes';
 
 const ROUTE_FACTORIES = [
-createAccountRoutes,
-createBillingRoutes,
-createBrandRoutes,
-createCoachRoutes,
-createPublishingRoutes,
-createTakeRoutes,
-createTranscriptionRoutes,
+  createAccountRoutes,
+  createBillingRoutes,
+  createBrandRoutes,
+  createCoachRoutes,
+  createPublishingRoutes,
+  createTakeRoutes,
+  createTranscriptionRoutes,
 ];
 
 export interface FakeServerOptions {
@@ -56,7 +56,8 @@ export class FakeServer {
   };
 
   constructor({ isOnboarded = true, isSubscribed = true, latencyMs = 0 }: FakeServerOptions = {}) {
-    const emitChange = (resource: string) => this.eventListeners.forEach((listener) => listener.onChange(resource));
+    const emitChange = (resource: string) =>
+      this.eventListeners.forEach((listener) => listener.onChange(resource));
     this.state = { isOnboarded, isSubscribed, takes: new Map(), emitChange };
     this.routes = ROUTE_FACTORIES.flatMap((createRoutes) => createRoutes(this.state));
     this.latencyMs = latencyMs;
@@ -86,13 +87,25 @@ export class FakeServer {
     }
   }
 
-  private dispatchRequest({ method = 'get', url = '', params, data }: InternalAxiosRequestConfig): unknown {
+  private dispatchRequest({
+    method = 'get',
+    url = '',
+    params,
+    data,
+  }: InternalAxiosRequestConfig): unknown {
     if (!this.isOnline) throw new FakeError(0, 'network');
     for (const route of this.routes) {
-      const result = route.method === method.toUpperCase() && match<Record<string, string>>(route.path)(url);
+      const result =
+        route.method === method.toUpperCase() && match<Record<string, string>>(route.path)(url);
       if (!result) continue;
       const body: unknown = typeof data === 'string' ? JSON.parse(data) : data;
-      const request = { method: route.method, path: url, params: result.params, query: params ?? {}, body };
+      const request = {
+        method: route.method,
+        path: url,
+        params: result.params,
+        query: params ?? {},
+        body,
+      };
       this.requests.push(request);
       return route.handle(request);
     }

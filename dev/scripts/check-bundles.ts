@@ -8,12 +8,17 @@ import { exitWithMessage } from './prerequisites';
 const OUTPUT_DIRECTORY = 'dist';
 const DEVELOPMENT_SOURCE = /^\/?(dev|test|e2e)\//;
 
-execSync(`expo export --platform ios --platform android --source-maps --output-dir ${OUTPUT_DIRECTORY}`, {
-  stdio: ['ignore', 'ignore', 'inherit'],
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: 'https://api.daytake.test' },
-});
+execSync(
+  `expo export --platform ios --platform android --source-maps --output-dir ${OUTPUT_DIRECTORY}`,
+  {
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: 'https://api.daytake.test' },
+  },
+);
 
-const metadata: { fileMetadata: Record<string, { bundle: string }> } = JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json'), 'utf8'));
+const metadata: { fileMetadata: Record<string, { bundle: string }> } = JSON.parse(
+  readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json'), 'utf8'),
+);
 
 for (const [platform, { bundle }] of Object.entries(metadata.fileMetadata)) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, bundle);

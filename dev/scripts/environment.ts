@@ -15,8 +15,11 @@ export interface StackEnvironment {
 export function loadDevEnvironment(): StackEnvironment {
   const paths = ['.env', '.env.example'].map((name) => path.join(PROJECT_DIRECTORY, name));
   for (const filePath of paths.filter(existsSync)) process.loadEnvFile(filePath);
-  const { DATABASE_URL = '', API_PORT = '', PREVIEW_PORT = '' } = process.env;
-  return { DATABASE_URL, API_PORT, PREVIEW_PORT };
+  return {
+    DATABASE_URL: process.env.DATABASE_URL ?? '',
+    API_PORT: process.env.API_PORT ?? '',
+    PREVIEW_PORT: process.env.PREVIEW_PORT ?? '',
+  };
 }
 
 /** End-to-end tests have their own database and ports, and can run beside `npm run dev`. */

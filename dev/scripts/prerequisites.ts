@@ -1,7 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-
 import which from 'which';
 
 export function exitWithMessage(message: string): never {
@@ -16,7 +15,9 @@ export function requireProgram(program: string, fix: string): void {
 /** Returns the path of the Python interpreter that has the server's packages. */
 export function requireServerPython(): string {
   requireProgram('poetry', 'Install Poetry 2, then run: poetry -C server install');
-  const { stdout } = spawnSync('poetry', ['-C', 'server', 'env', 'info', '--executable'], { encoding: 'utf8' });
+  const { stdout } = spawnSync('poetry', ['-C', 'server', 'env', 'info', '--executable'], {
+    encoding: 'utf8',
+  });
   const python = stdout.trim();
   if (!python || spawnSync(python, ['-c', 'import django, uvicorn']).status !== 0) {
     exitWithMessage('The server’s packages are missing. Run: poetry -C server install');

@@ -1,6 +1,5 @@
-import { networkInterfaces } from 'node:os';
-
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
+import { networkInterfaces } from 'node:os';
 
 import { exitWithMessage } from './prerequisites';
 
@@ -11,18 +10,31 @@ export function getLanAddress(): string {
 }
 
 /** An empty `apiUrl` runs the app on the in-memory fake server. */
-export function createExpoCommand(options: { port: string; apiUrl: string; isLan: boolean }): ConcurrentlyCommandInput {
+export function createExpoCommand(options: {
+  port: string;
+  apiUrl: string;
+  isLan: boolean;
+}): ConcurrentlyCommandInput {
   return {
     name: 'app',
     command: `expo start dev --dev-client --port ${options.port} ${options.isLan ? '--lan' : '--localhost'}`,
     // Expo then needs no account, and downloads nothing.
-    env: { EXPO_PUBLIC_DEV_API_URL: options.apiUrl, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    env: {
+      EXPO_PUBLIC_DEV_API_URL: options.apiUrl,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
   };
 }
 
 /** Runs `commands` until one of them exits or the user presses Ctrl-C, then stops them all. */
 export function runProcesses(commands: ConcurrentlyCommandInput[]): void {
-  concurrently(commands, { killOthersOn: ['failure', 'success'], killTimeout: 5000, prefixColors: 'auto' }).result.catch(() => {
+  concurrently(commands, {
+    killOthersOn: ['failure', 'success'],
+    killTimeout: 5000,
+    prefixColors: 'auto',
+  }).result.catch(() => {
     process.exitCode = 1;
   });
 }

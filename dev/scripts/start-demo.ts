@@ -5,7 +5,9 @@ import { createExpoCommand, runProcesses } from './processes';
 async function startDemo(): Promise<void> {
   const port = loadDevEnvironment().PREVIEW_PORT;
   await requireFreePort('PREVIEW_PORT', port);
-  console.log(`\n  Demo  http://localhost:${port}\n  Sign in with any address and any six digits.\n`);
+  console.log(
+    `\n  Demo  http://localhost:${port}\n  Sign in with any address and any six digits.\n`,
+  );
   runProcesses([createExpoCommand({ port, apiUrl: '', isLan: false })]);
 }
 

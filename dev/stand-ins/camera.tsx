@@ -1,6 +1,13 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
 
-import type { Camera, CameraPermissions, CameraPreviewProps, PermissionStatus, Recording, RecordingResult } from '@/services/camera';
+import type {
+  Camera,
+  CameraPermissions,
+  CameraPreviewProps,
+  PermissionStatus,
+  Recording,
+  RecordingResult,
+} from '@/services/camera';
 
 import { createDevSetting } from '../dev-settings';
 
@@ -35,7 +42,13 @@ export function createCameraStandIn(): Camera {
   };
 }
 
-function BrowserCameraPreview({ ref, position, isActive, onReady, onInterruption }: CameraPreviewProps): ReactElement {
+function BrowserCameraPreview({
+  ref,
+  position,
+  isActive,
+  onReady,
+  onInterruption,
+}: CameraPreviewProps): ReactElement {
   const videoRef = useRef<CapturableVideo>(null);
   const handleInterruption = useEffectEvent(onInterruption);
 
@@ -64,7 +77,16 @@ function BrowserCameraPreview({ ref, position, isActive, onReady, onInterruption
   }));
 
   const transform = position === 'front' ? undefined : 'scaleX(-1)';
-  return <video ref={videoRef} autoPlay loop muted onLoadedData={onReady} style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover', transform }} />;
+  return (
+    <video
+      ref={videoRef}
+      autoPlay
+      loop
+      muted
+      onLoadedData={onReady}
+      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover', transform }}
+    />
+  );
 }
 
 async function openWebcam(): Promise<MediaStream | null> {

@@ -1,6 +1,13 @@
 import type { FileStore } from '@/services/file-store';
 
-import { findBlob, getObjectUrl, listPaths, readBlob, removePaths, writeBlob } from './browser-files';
+import {
+  findBlob,
+  getObjectUrl,
+  listPaths,
+  readBlob,
+  removePaths,
+  writeBlob,
+} from './browser-files';
 
 export function createFileStoreStandIn(): FileStore {
   return {
@@ -10,7 +17,8 @@ export function createFileStoreStandIn(): FileStore {
     downloadFile: copyUrlToPath,
     getUri: getObjectUrl,
     getSize: async (path) => (await findBlob(path))?.size ?? null,
-    getFormPart: async (path, mimeType) => new File([await readBlob(path)], path.replace(/.*\//, ''), { type: mimeType }),
+    getFormPart: async (path, mimeType) =>
+      new File([await readBlob(path)], path.replace(/.*\//, ''), { type: mimeType }),
     async listDirectory(path) {
       const paths = await listPaths(path);
       return [...new Set(paths.map((entry) => entry.slice(path.length + 1).replace(/\/.*/, '')))];

@@ -7,7 +7,12 @@ import type { StandInContext } from './stand-in-context';
 
 /** Reads frames and durations in the browser, and runs FFmpeg on the development server. */
 export function createVideoEditorStandIn({ transport, isDemo }: StandInContext): VideoEditor {
-  async function convertFiles(operation: string, sourcePaths: string[], outputPath: string, params?: object): Promise<void> {
+  async function convertFiles(
+    operation: string,
+    sourcePaths: string[],
+    outputPath: string,
+    params?: object,
+  ): Promise<void> {
     const sources = await Promise.all(sourcePaths.map(readBlob));
     // The demo has no FFmpeg, so its output is the first source unchanged.
     if (isDemo) return writeBlob(outputPath, new Blob(sources.slice(0, 1), { type: 'video/mp4' }));
@@ -21,7 +26,8 @@ export function createVideoEditorStandIn({ transport, isDemo }: StandInContext):
   }
 
   return {
-    trimVideo: ({ sourcePath, outputPath, startMs, endMs }) => convertFiles('trim', [sourcePath], outputPath, { startMs, endMs }),
+    trimVideo: ({ sourcePath, outputPath, startMs, endMs }) =>
+      convertFiles('trim', [sourcePath], outputPath, { startMs, endMs }),
     mergeVideos: ({ sourcePaths, outputPath }) => convertFiles('merge', sourcePaths, outputPath),
     extractAudio: ({ sourcePath, outputPath }) => convertFiles('audio', [sourcePath], outputPath),
     getFrame: ({ sourcePath, outputPath, timeMs, maxHeight }) =>
@@ -31,13 +37,19 @@ export function createVideoEditorStandIn({ transport, isDemo }: StandInContext):
         const scale = Math.min(1, maxHeight / video.videoHeight);
         const canvas = new OffscreenCanvas(video.videoWidth * scale, video.videoHeight * scale);
         canvas.getContext('2d')?.drawImage(video, 0, 0, canvas.width, canvas.height);
-        await writeBlob(outputPath, await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 }));
+        await writeBlob(
+          outputPath,
+          await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 }),
+        );
       }),
     getDuration: (path) => withVideo(path, async (video) => Math.round(video.duration * 1000)),
   };
 }
 
-async function withVideo<Result>(path: string, readVideo: (video: HTMLVideoElement) => Promise<Result>): Promise<Result> {
+async function withVideo<Result>(
+  path: string,
+  readVideo: (video: HTMLVideoElement) => Promise<Result>,
+): Promise<Result> {
   const video = document.createElement('video');
   video.preload = 'auto';
   video.src = await getObjectUrl(path);
@@ -50,7 +62,10 @@ async function withVideo<Result>(path: string, readVideo: (video: HTMLVideoEleme
   }
 }
 
-function waitForEvent(video: HTMLVideoElement, eventName: 'loadeddata' | 'seeked'): Promise<unknown> {
+function waitForEvent(
+  video: HTMLVideoElement,
+  eventName: 'loadeddata' | 'seeked',
+): Promise<unknown> {
   return new Promise((resolve, reject) => {
     video.addEventListener(eventName, resolve, { once: true });
     video.onerror = () => reject(new Error(`Video failed before its ${eventName} event.`));

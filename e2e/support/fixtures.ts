@@ -48,10 +48,16 @@ export const test = baseTest.extend<Fixtures>({
 
   async signIn({ page, playwright, request }, use) {
     await use(async (options = {}) => {
-      const response = await request.post(`${API_URL}/dev/seeding/accounts`, { data: options, failOnStatusCode: true });
+      const response = await request.post(`${API_URL}/dev/seeding/accounts`, {
+        data: options,
+        failOnStatusCode: true,
+      });
       const session: Session = await response.json();
       await writeLocalStorage(page, SESSION_KEY, JSON.stringify(session));
-      const api = await playwright.request.newContext({ baseURL: API_URL, extraHTTPHeaders: { Authorization: `Bearer ${session.token}` } });
+      const api = await playwright.request.newContext({
+        baseURL: API_URL,
+        extraHTTPHeaders: { Authorization: `Bearer ${session.token}` },
+      });
       return { ...session, api };
     });
   },

@@ -47,7 +47,10 @@ export async function persistCache(
       persister: createPersister('queries', 250),
       buster: QUERY_FORMAT_VERSION,
       maxAge: Infinity,
-      dehydrateOptions: { shouldDehydrateQuery: isQueryStored, shouldDehydrateMutation: () => false },
+      dehydrateOptions: {
+        shouldDehydrateQuery: isQueryStored,
+        shouldDehydrateMutation: () => false,
+      },
     }),
     persistQueryClient({
       queryClient,

@@ -5,7 +5,11 @@ const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
 /** Keeps a socket to the server open until the returned function is called. */
-export function openEventSocket(baseUrl: string, token: string, listener: EventListener): () => void {
+export function openEventSocket(
+  baseUrl: string,
+  token: string,
+  listener: EventListener,
+): () => void {
   let socket: WebSocket;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;

@@ -1,4 +1,9 @@
-import { onlineManager, type Mutation, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  onlineManager,
+  type Mutation,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
 import { createConnectionError, isApiError } from './api-error';
@@ -71,7 +76,8 @@ export class WriteQueue {
 
   /** Starts the writes restored from storage, including one that was in flight at exit. */
   resume(): void {
-    for (const mutation of this.findMutations('pending')) mutation.continue().catch(() => undefined);
+    for (const mutation of this.findMutations('pending'))
+      mutation.continue().catch(() => undefined);
   }
 
   getPending(): Write[] {

@@ -29,13 +29,23 @@ interface BannerProps {
   onDismiss?(): void;
 }
 
-export function Banner({ icon, title, message, tone = 'neutral', action, onDismiss }: BannerProps): ReactElement {
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = 'neutral',
+  action,
+  onDismiss,
+}: BannerProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { background, foreground } = TONES[tone];
 
   return (
-    <View role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} size={18} color={foreground} />
       <View style={styles.text}>
         {title ? <Text variant="footnoteStrong">{title}</Text> : null}
@@ -58,8 +68,19 @@ export function Banner({ icon, title, message, tone = 'neutral', action, onDismi
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.button },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.button,
+  },
   text: { flex: 1, paddingVertical: SPACING.md },
-  action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, alignItems: 'flex-end', justifyContent: 'center' },
+  action: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   dismiss: { marginHorizontal: -SPACING.md },
 });

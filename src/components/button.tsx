@@ -32,7 +32,17 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'primary', compact, icon, loading, disabled, accessibilityLabel, style }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  compact,
+  icon,
+  loading,
+  disabled,
+  accessibilityLabel,
+  style,
+}: ButtonProps): ReactElement {
   const colors = useColors();
   const { background, foreground } = VARIANTS[variant];
   const color = disabled ? 'textSecondary' : foreground;
@@ -48,7 +58,11 @@ export function Button({ label, onPress, variant = 'primary', compact, icon, loa
       style={[styles.button, compact && styles.compact, { backgroundColor }, style]}>
       {loading && <ActivityIndicator color={colors[color]} />}
       {icon && !loading && <Icon icon={icon} size={compact ? 18 : 20} color={color} />}
-      <Text variant={compact ? 'bodyStrong' : 'headline'} color={color} centered style={styles.label}>
+      <Text
+        variant={compact ? 'bodyStrong' : 'headline'}
+        color={color}
+        centered
+        style={styles.label}>
         {label}
       </Text>
     </Touchable>

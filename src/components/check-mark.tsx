@@ -8,7 +8,13 @@ import { useColors } from '@/theme/use-colors';
 import { Icon } from './icon';
 
 /** The indicator of a selectable row. The row carries the role and the checked state. */
-export function CheckMark({ checked, size = 24 }: { checked: boolean; size?: number }): ReactElement {
+export function CheckMark({
+  checked,
+  size = 24,
+}: {
+  checked: boolean;
+  size?: number;
+}): ReactElement {
   const colors = useColors();
   const fill = checked
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
@@ -21,5 +27,10 @@ export function CheckMark({ checked, size = 24 }: { checked: boolean; size?: num
 }
 
 const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center', borderWidth: 2, borderRadius: RADIUS.pill },
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: RADIUS.pill,
+  },
 });

@@ -20,7 +20,16 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-export function Chip({ label, onPress, selected = false, role = 'button', icon, trailingIcon, disabled, accessibilityLabel }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  role = 'button',
+  icon,
+  trailingIcon,
+  disabled,
+  accessibilityLabel,
+}: ChipProps): ReactElement {
   const colors = useColors();
   const color = selected ? 'background' : 'text';
   return (
@@ -30,7 +39,11 @@ export function Chip({ label, onPress, selected = false, role = 'button', icon, 
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
       disabled={disabled}
-      style={[styles.chip, { backgroundColor: selected ? colors.text : colors.surface }, disabled && styles.disabled]}>
+      style={[
+        styles.chip,
+        { backgroundColor: selected ? colors.text : colors.surface },
+        disabled && styles.disabled,
+      ]}>
       {icon && <Icon icon={icon} size={16} color={color} strokeWidth={2.5} />}
       <Text variant="bodyMedium" color={color} style={styles.label}>
         {label}

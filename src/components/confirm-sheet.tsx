@@ -21,7 +21,17 @@ interface ConfirmSheetProps {
   onClose(): void;
 }
 
-export function ConfirmSheet({ isOpen, title, message, confirmLabel, cancelLabel, destructive = true, loading, onConfirm, onClose }: ConfirmSheetProps): ReactElement {
+export function ConfirmSheet({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive = true,
+  loading,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title}>
@@ -29,7 +39,12 @@ export function ConfirmSheet({ isOpen, title, message, confirmLabel, cancelLabel
         {message}
       </Text>
       <View style={styles.actions}>
-        <Button label={confirmLabel} variant={destructive ? 'destructive' : 'primary'} loading={loading} onPress={onConfirm} />
+        <Button
+          label={confirmLabel}
+          variant={destructive ? 'destructive' : 'primary'}
+          loading={loading}
+          onPress={onConfirm}
+        />
         <Button label={cancelLabel ?? t('cancel')} variant="plain" onPress={onClose} />
       </View>
     </Sheet>

@@ -9,7 +9,13 @@ const SIDE_CARDS = [
 ];
 
 /** Three illustrated 9:16 takes in a fan. `children` are drawn over the middle one. */
-export function CreatorCards({ height, children }: { height: number; children?: ReactNode }): ReactElement {
+export function CreatorCards({
+  height,
+  children,
+}: {
+  height: number;
+  children?: ReactNode;
+}): ReactElement {
   const width = (height * 9) / 16;
   const cardStyle = [styles.card, { width, height, borderRadius: width * 0.13 }];
 
@@ -18,12 +24,24 @@ export function CreatorCards({ height, children }: { height: number; children?: 
       {SIDE_CARDS.map(({ image, direction }) => (
         <View
           key={direction}
-          style={[cardStyle, { transform: [{ translateX: direction * width * 0.72 }, { rotate: `${direction * 9}deg` }, { scale: SIDE_SCALE }] }]}>
+          style={[
+            cardStyle,
+            {
+              transform: [
+                { translateX: direction * width * 0.72 },
+                { rotate: `${direction * 9}deg` },
+                { scale: SIDE_SCALE },
+              ],
+            },
+          ]}>
           <Image source={image} style={StyleSheet.absoluteFill} />
         </View>
       ))}
       <View style={[cardStyle, styles.middleCard]}>
-        <Image source={require('../../assets/images/creator-coral.jpg')} style={StyleSheet.absoluteFill} />
+        <Image
+          source={require('../../assets/images/creator-coral.jpg')}
+          style={StyleSheet.absoluteFill}
+        />
         {children}
       </View>
     </View>

@@ -35,6 +35,12 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg, padding: SPACING.xl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    padding: SPACING.xl,
+  },
   text: { maxWidth: 320, gap: SPACING.sm },
 });

@@ -20,9 +20,16 @@ export function ErrorState({ error, title, onRetry }: ErrorStateProps): ReactEle
   const isOnline = useIsOnline();
 
   if (!isOnline) {
-    return <EmptyState icon={CloudOff} title={t('waitingForConnection')} message={t('errors.network')} />;
+    return (
+      <EmptyState icon={CloudOff} title={t('waitingForConnection')} message={t('errors.network')} />
+    );
   }
   return (
-    <EmptyState icon={TriangleAlert} title={title ?? t('errors.title')} message={getErrorMessage(error)} action={{ label: t('tryAgain'), onPress: onRetry }} />
+    <EmptyState
+      icon={TriangleAlert}
+      title={title ?? t('errors.title')}
+      message={getErrorMessage(error)}
+      action={{ label: t('tryAgain'), onPress: onRetry }}
+    />
   );
 }

@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './text-field';
 
@@ -9,10 +14,23 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFie
 }
 
 /** A `TextField` bound to a react-hook-form field, with its validation message. */
-export function FormTextField<Values extends FieldValues, Output>({ control, name, ...props }: FormTextFieldProps<Values, Output>): ReactElement {
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormTextFieldProps<Values, Output>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
-  return <TextField ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={error?.message} {...props} />;
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error?.message}
+      {...props}
+    />
+  );
 }

@@ -21,7 +21,16 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, background = 'surface', color = 'text', filled, loading, disabled }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  background = 'surface',
+  color = 'text',
+  filled,
+  loading,
+  disabled,
+}: IconButtonProps): ReactElement {
   const colors = useColors();
   return (
     <Touchable
@@ -30,13 +39,27 @@ export function IconButton({ icon, label, onPress, background = 'surface', color
       disabled={disabled || loading}
       aria-busy={loading}
       pressedScale={0.9}
-      style={[styles.button, background && { backgroundColor: colors[background] }, disabled && styles.disabled]}>
-      {loading ? <ActivityIndicator color={colors[color]} /> : <Icon icon={icon} color={color} filled={filled} />}
+      style={[
+        styles.button,
+        background && { backgroundColor: colors[background] },
+        disabled && styles.disabled,
+      ]}>
+      {loading ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        <Icon icon={icon} color={color} filled={filled} />
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  button: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -14,7 +14,13 @@ interface IconProps {
 }
 
 /** A decorative icon. Its control or neighbouring text carries the accessible name. */
-export function Icon({ icon: Glyph, size = 20, color = 'text', filled, strokeWidth = 2 }: IconProps): ReactElement {
+export function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'text',
+  filled,
+  strokeWidth = 2,
+}: IconProps): ReactElement {
   const value = useColors()[color];
   return (
     <View aria-hidden>

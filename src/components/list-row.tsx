@@ -21,7 +21,16 @@ interface ListRowProps {
   onPress?(): void;
 }
 
-export function ListRow({ label, icon, description, value, trailing, destructive, disabled, onPress }: ListRowProps): ReactElement {
+export function ListRow({
+  label,
+  icon,
+  description,
+  value,
+  trailing,
+  destructive,
+  disabled,
+  onPress,
+}: ListRowProps): ReactElement {
   const colors = useColors();
   const enabledColor = destructive ? 'danger' : 'text';
   const color = disabled ? 'textSecondary' : enabledColor;

@@ -6,7 +6,13 @@ import { ANIMATION_DURATION_MS, RADIUS } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
 /** `progress` is from 0 to 1. */
-export function ProgressBar({ progress, label }: { progress: number; label: string }): ReactElement {
+export function ProgressBar({
+  progress,
+  label,
+}: {
+  progress: number;
+  label: string;
+}): ReactElement {
   const colors = useColors();
   const percent = Math.round(progress * 100);
   const fillStyle = useAnimatedStyle(() => ({
@@ -14,7 +20,13 @@ export function ProgressBar({ progress, label }: { progress: number; label: stri
   }));
 
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={[styles.bar, { backgroundColor: colors.surfaceRaised }]}>
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: colors.surfaceRaised }]}>
       <Animated.View style={[styles.bar, { backgroundColor: colors.accent }, fillStyle]} />
     </View>
   );

@@ -12,7 +12,14 @@ interface ProgressRingProps {
   children?: ReactNode;
 }
 
-export function ProgressRing({ progress, size, strokeWidth, color, trackColor, children }: ProgressRingProps): ReactElement {
+export function ProgressRing({
+  progress,
+  size,
+  strokeWidth,
+  color,
+  trackColor,
+  children,
+}: ProgressRingProps): ReactElement {
   const center = size / 2;
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
@@ -24,7 +31,12 @@ export function ProgressRing({ progress, size, strokeWidth, color, trackColor, c
         <Circle {...circle} stroke={trackColor} />
         {progress > 0 && (
           <G transform={`rotate(-90 ${center} ${center})`}>
-            <Circle {...circle} stroke={color} strokeLinecap="round" strokeDasharray={[circumference * progress, circumference]} />
+            <Circle
+              {...circle}
+              stroke={color}
+              strokeLinecap="round"
+              strokeDasharray={[circumference * progress, circumference]}
+            />
           </G>
         )}
       </Svg>

@@ -15,11 +15,17 @@ interface HeaderProps {
 }
 
 /** The header of a pushed screen. `leading` replaces the Back button. */
-export function ScreenHeader({ title, leading, trailing }: HeaderProps & { leading?: ReactNode }): ReactElement {
+export function ScreenHeader({
+  title,
+  leading,
+  trailing,
+}: HeaderProps & { leading?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
-      <View style={styles.side}>{leading ?? <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} />}</View>
+      <View style={styles.side}>
+        {leading ?? <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} />}
+      </View>
       {title ? (
         <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
           {title}
@@ -51,7 +57,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.md,
   },
-  side: { flexGrow: 1, flexBasis: 0, minWidth: TOUCH_TARGET, flexDirection: 'row', gap: SPACING.sm },
+  side: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minWidth: TOUCH_TARGET,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+  },
   trailing: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -21,7 +21,15 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({ header, footer, backdrop, scrollable = true, inTab, contentStyle, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  footer,
+  backdrop,
+  scrollable = true,
+  inTab,
+  contentStyle,
+  children,
+}: ScreenProps): ReactElement {
   const backgroundColor = useColors().background;
   const insets = useSafeAreaInsets();
   const [footerSize, handleFooterLayout] = useLayoutSize();
@@ -29,7 +37,11 @@ export function Screen({ header, footer, backdrop, scrollable = true, inTab, con
   const footerPadding = Math.max(bottomInset, SPACING.md);
 
   return (
-    <View style={[styles.fill, { backgroundColor, paddingTop: Math.max(insets.top, SPACING.sm) + SPACING.xs }]}>
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor, paddingTop: Math.max(insets.top, SPACING.sm) + SPACING.xs },
+      ]}>
       {backdrop}
       {header}
       {scrollable ? (
@@ -38,7 +50,11 @@ export function Screen({ header, footer, backdrop, scrollable = true, inTab, con
           bottomOffset={footerSize.height + SPACING.lg}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
-          contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + (footer ? 0 : bottomInset) }, contentStyle]}>
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: SPACING.lg + (footer ? 0 : bottomInset) },
+            contentStyle,
+          ]}>
           {children}
         </KeyboardAwareScrollView>
       ) : (
@@ -46,7 +62,9 @@ export function Screen({ header, footer, backdrop, scrollable = true, inTab, con
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: footerPadding - SPACING.md }}>
-          <View onLayout={handleFooterLayout} style={[styles.footer, { backgroundColor, paddingBottom: footerPadding }]}>
+          <View
+            onLayout={handleFooterLayout}
+            style={[styles.footer, { backgroundColor, paddingBottom: footerPadding }]}>
             {footer}
           </View>
         </KeyboardStickyView>

@@ -16,7 +16,11 @@ interface SegmentedControlProps<Value extends string> {
   onChange(value: Value): void;
 }
 
-export function SegmentedControl<Value extends string>({ segments, value, onChange }: SegmentedControlProps<Value>): ReactElement {
+export function SegmentedControl<Value extends string>({
+  segments,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
   const widthPercent = 100 / segments.length;
   const leftPercent = segments.findIndex((segment) => segment.value === value) * widthPercent;
@@ -32,7 +36,13 @@ export function SegmentedControl<Value extends string>({ segments, value, onChan
   return (
     <View style={[styles.track, { backgroundColor: colors.surface }]}>
       <View role="tablist" style={styles.segments}>
-        <Animated.View style={[styles.indicator, { width: `${widthPercent}%`, backgroundColor: colors.text }, indicatorStyle]} />
+        <Animated.View
+          style={[
+            styles.indicator,
+            { width: `${widthPercent}%`, backgroundColor: colors.text },
+            indicatorStyle,
+          ]}
+        />
         {segments.map((segment) => (
           <Pressable
             key={segment.value}

@@ -1,4 +1,9 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
@@ -57,7 +62,12 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactEl
       backgroundStyle={{ backgroundColor: colors.sheet, borderRadius: RADIUS.sheet }}
       handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}>
       <BottomSheetScrollView showsVerticalScrollIndicator={false}>
-        <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
           {title ? (
             <Text role="heading" variant="heading">
               {title}
@@ -72,7 +82,15 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactEl
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} accessibilityLabel={t('close')} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel={t('close')}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import type { DimensionValue } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { useColors } from '@/theme/use-colors';
 
@@ -22,5 +27,10 @@ export function Skeleton({ height, width = '100%', radius = 8 }: SkeletonProps):
     opacity.set(withRepeat(withTiming(0.45, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
 
-  return <Animated.View aria-hidden style={[{ height, width, borderRadius: radius, backgroundColor }, pulseStyle]} />;
+  return (
+    <Animated.View
+      aria-hidden
+      style={[{ height, width, borderRadius: radius, backgroundColor }, pulseStyle]}
+    />
+  );
 }

@@ -15,7 +15,12 @@ interface StatusLabelProps {
 }
 
 /** A status is always an icon and a word, never colour alone. */
-export function StatusLabel({ icon, label, color = 'textSecondary', role }: StatusLabelProps): ReactElement {
+export function StatusLabel({
+  icon,
+  label,
+  color = 'textSecondary',
+  role,
+}: StatusLabelProps): ReactElement {
   return (
     <View role={role} aria-live={role && 'polite'} style={styles.row}>
       <View style={styles.icon}>

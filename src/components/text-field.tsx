@@ -1,10 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { TEXT_STYLES } from '@/theme/typography';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/tokens';
+import { TEXT_STYLES } from '@/theme/typography';
 import { useColors } from '@/theme/use-colors';
 
 import { CharacterCounter } from './character-counter';
@@ -25,7 +25,19 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hideLabel, error, hint, limit, icon, trailing, style, onFocus, onBlur, ...props }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  limit,
+  icon,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const focusBorderColor = isFocused ? colors.border : colors.surface;
@@ -37,7 +49,14 @@ export function TextField({ label, hideLabel, error, hint, limit, icon, trailing
           {label}
         </Text>
       )}
-      <View style={[styles.box, { backgroundColor: colors.surface, borderColor: error ? colors.danger : focusBorderColor }]}>
+      <View
+        style={[
+          styles.box,
+          {
+            backgroundColor: colors.surface,
+            borderColor: error ? colors.danger : focusBorderColor,
+          },
+        ]}>
         {icon && <Icon icon={icon} color="textSecondary" />}
         <TextInput
           aria-label={label}
@@ -52,7 +71,13 @@ export function TextField({ label, hideLabel, error, hint, limit, icon, trailing
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[INPUT_TEXT_STYLE, styles.input, props.multiline && styles.multiline, { color: colors.text }, style]}
+          style={[
+            INPUT_TEXT_STYLE,
+            styles.input,
+            props.multiline && styles.multiline,
+            { color: colors.text },
+            style,
+          ]}
           {...props}
         />
         {trailing}
@@ -95,8 +120,18 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: RADIUS.button,
   },
-  input: { flex: 1, minWidth: 0, paddingVertical: SPACING.md, paddingLeft: 0, paddingRight: SPACING.sm },
-  multiline: { minHeight: 180, lineHeight: TEXT_STYLES.callout.lineHeight, textAlignVertical: 'top' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: SPACING.md,
+    paddingLeft: 0,
+    paddingRight: SPACING.sm,
+  },
+  multiline: {
+    minHeight: 180,
+    lineHeight: TEXT_STYLES.callout.lineHeight,
+    textAlignVertical: 'top',
+  },
   footer: { flexDirection: 'row', gap: SPACING.md },
   message: { flex: 1 },
 });

@@ -13,12 +13,25 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', centered, tabular, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  centered,
+  tabular,
+  style,
+  ...props
+}: TextProps): ReactElement {
   const colors = useColors();
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'title' ? 1.4 : 2}
-      style={[TEXT_STYLES[variant], { color: colors[color] }, centered && styles.centered, tabular && styles.tabular, style]}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color] },
+        centered && styles.centered,
+        tabular && styles.tabular,
+        style,
+      ]}
       {...props}
     />
   );

@@ -1,12 +1,24 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { createContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ANIMATION_DURATION_MS, RADIUS, SCREEN_MARGIN, SPACING, TOUCH_TARGET } from '@/theme/tokens';
+import {
+  ANIMATION_DURATION_MS,
+  RADIUS,
+  SCREEN_MARGIN,
+  SPACING,
+  TOUCH_TARGET,
+} from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 import { useRequiredContext } from '@/utils/use-required-context';
 
@@ -39,7 +51,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs = toast.action || toast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const durationMs =
+      toast.action || toast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -59,8 +72,15 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss(): void }): R
 
   return (
     <View style={[styles.layer, { top: insets.top + HEADER_CLEARANCE }]}>
-      <Animated.View role="status" entering={FadeInUp.duration(ANIMATION_DURATION_MS)} style={[styles.toast, { backgroundColor: colors.text }]}>
-        <Icon icon={icon ?? (tone === 'error' ? CircleAlert : CircleCheck)} size={18} color="background" />
+      <Animated.View
+        role="status"
+        entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
+        style={[styles.toast, { backgroundColor: colors.text }]}>
+        <Icon
+          icon={icon ?? (tone === 'error' ? CircleAlert : CircleCheck)}
+          size={18}
+          color="background"
+        />
         <Text variant="bodyMedium" color="background" style={styles.message}>
           {message}
         </Text>
@@ -83,7 +103,13 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss(): void }): R
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, alignItems: 'center', pointerEvents: 'box-none' },
+  layer: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   toast: {
     maxWidth: '100%',
     flexDirection: 'row',
@@ -95,6 +121,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   message: { flexShrink: 1, paddingVertical: SPACING.md, pointerEvents: 'none' },
-  action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center', paddingLeft: SPACING.sm },
+  action: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingLeft: SPACING.sm,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -19,7 +19,9 @@ interface ToggleProps {
 export function Toggle({ label, value, onChange, disabled }: ToggleProps): ReactElement {
   const colors = useColors();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: ANIMATION_DURATION_MS }) }],
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: ANIMATION_DURATION_MS }) },
+    ],
   }));
 
   function toggleValue(): void {
@@ -28,7 +30,13 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps): React
   }
 
   return (
-    <Pressable role="switch" aria-label={label} aria-checked={value} disabled={disabled} onPress={toggleValue} style={[styles.target, disabled && styles.disabled]}>
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={toggleValue}
+      style={[styles.target, disabled && styles.disabled]}>
       <View style={[styles.track, { backgroundColor: value ? colors.accent : colors.border }]}>
         <Animated.View style={[styles.thumb, { backgroundColor: colors.onAccent }, thumbStyle]} />
       </View>

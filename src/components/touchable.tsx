@@ -5,7 +5,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESS_DURATION_MS = 120;
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPressIn' | 'onPressOut'
+> {
   /** The accessible name. */
   label: string;
   pressedScale?: number;
@@ -14,7 +17,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 /** The base of every control: it has an accessible name and shrinks while pressed. */
-export function Touchable({ label, pressedScale = 0.96, role = 'button', style, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  label,
+  pressedScale = 0.96,
+  role = 'button',
+  style,
+  ...props
+}: TouchableProps): ReactElement {
   const scale = useSharedValue(1);
   const pressStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 

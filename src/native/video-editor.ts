@@ -13,8 +13,13 @@ export function createNativeVideoEditor(): VideoEditor {
    * The library names outputs by the current second, so two operations would overwrite each
    * other. Each one runs alone, and its output is moved before the next starts.
    */
-  function runExclusively(outputPath: string, operation: () => Promise<{ outputPath: string }>): Promise<void> {
-    const result = previousOperation.then(async () => moveToDocuments((await operation()).outputPath, outputPath));
+  function runExclusively(
+    outputPath: string,
+    operation: () => Promise<{ outputPath: string }>,
+  ): Promise<void> {
+    const result = previousOperation.then(async () =>
+      moveToDocuments((await operation()).outputPath, outputPath),
+    );
     previousOperation = result.catch(() => undefined);
     return result;
   }
@@ -22,7 +27,12 @@ export function createNativeVideoEditor(): VideoEditor {
   return {
     trimVideo: ({ sourcePath, outputPath, startMs, endMs }) =>
       runExclusively(outputPath, () =>
-        trim(getUri(sourcePath), { startTime: startMs, endTime: endMs, outputExt: 'mp4', enablePreciseTrimming: true }),
+        trim(getUri(sourcePath), {
+          startTime: startMs,
+          endTime: endMs,
+          outputExt: 'mp4',
+          enablePreciseTrimming: true,
+        }),
       ),
     mergeVideos: ({ sourcePaths, outputPath }) =>
       runExclusively(outputPath, () => merge(sourcePaths.map(getUri), { outputExt: 'mp4' })),
@@ -30,7 +40,13 @@ export function createNativeVideoEditor(): VideoEditor {
       runExclusively(outputPath, () => extractAudio(getUri(sourcePath), { outputExt: 'm4a' })),
     getFrame: ({ sourcePath, outputPath, timeMs, maxHeight }) =>
       runExclusively(outputPath, () =>
-        getFrameAt(getUri(sourcePath), { time: timeMs, format: 'jpeg', quality: FRAME_JPEG_QUALITY, maxWidth: maxHeight, maxHeight }),
+        getFrameAt(getUri(sourcePath), {
+          time: timeMs,
+          format: 'jpeg',
+          quality: FRAME_JPEG_QUALITY,
+          maxWidth: maxHeight,
+          maxHeight,
+        }),
       ),
     async getDuration(path) {
       const { isValid, duration } = await isValidFile(getUri(path));

@@ -1,6 +1,11 @@
 import { useEffect, useImperativeHandle } from 'react';
 
-import type { Camera, CameraPermissions, CameraPreviewProps, RecordingResult } from '@/services/camera';
+import type {
+  Camera,
+  CameraPermissions,
+  CameraPreviewProps,
+  RecordingResult,
+} from '@/services/camera';
 
 import { createFakeVideo } from './video-editor';
 

@@ -7,7 +7,8 @@ export interface FakeFileStore extends FileStore {
 
 export function createFakeFileStore(): FakeFileStore {
   const files = new Map<string, string>();
-  const listPaths = (path: string) => [...files.keys()].filter((entry) => entry === path || entry.startsWith(`${path}/`));
+  const listPaths = (path: string) =>
+    [...files.keys()].filter((entry) => entry === path || entry.startsWith(`${path}/`));
 
   return {
     files,
@@ -18,7 +19,9 @@ export function createFakeFileStore(): FakeFileStore {
     getUri: async (path) => `file:///documents/${path}`,
     getSize: async (path) => files.get(path)?.length ?? null,
     getFormPart: async (path, type) => new Blob([files.get(path) ?? ''], { type }),
-    listDirectory: async (path) => [...new Set(listPaths(path).map((entry) => entry.slice(path.length + 1).replace(/\/.*/, '')))],
+    listDirectory: async (path) => [
+      ...new Set(listPaths(path).map((entry) => entry.slice(path.length + 1).replace(/\/.*/, ''))),
+    ],
     remove: async (path) => listPaths(path).forEach((entry) => files.delete(entry)),
     getFreeBytes: async () => 10e9,
   };

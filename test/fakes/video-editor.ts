@@ -15,7 +15,8 @@ export function createFakeVideoEditor({ files }: FakeFileStore): VideoEditor {
   }
 
   return {
-    trimVideo: async ({ outputPath, startMs, endMs }) => void files.set(outputPath, createFakeVideo(endMs - startMs)),
+    trimVideo: async ({ outputPath, startMs, endMs }) =>
+      void files.set(outputPath, createFakeVideo(endMs - startMs)),
     async mergeVideos({ sourcePaths, outputPath }) {
       const durationMs = sourcePaths.reduce((sum, path) => sum + readDuration(path), 0);
       files.set(outputPath, createFakeVideo(durationMs));

@@ -13,5 +13,9 @@ export function createAccountRoutes(state: FakeState): FakeRoute[] {
     timezone: 'America/New_York',
     createdAt: '2027-01-01T00:00:00Z',
   };
-  return [createRoute<ProfileState>('GET', '/profile', () => ({ profile: state.isOnboarded ? profile : null }))];
+  return [
+    createRoute<ProfileState>('GET', '/profile', () => ({
+      profile: state.isOnboarded ? profile : null,
+    })),
+  ];
 }

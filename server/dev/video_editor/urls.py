@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dev.video_editor import views
+
+urlpatterns = [
+    path("trim", views.trim_video),
+    path("merge", views.merge_videos),
+    path("audio", views.extract_audio),
+]

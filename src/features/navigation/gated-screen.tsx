@@ -15,7 +15,13 @@ const UNGATED_ROUTES = [
 
 const TAB_ROUTES = ['index', 'queue'];
 
-export function renderGatedScreen({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
+export function renderGatedScreen({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactElement;
+}): ReactElement {
   if (UNGATED_ROUTES.includes(route.name)) return children;
   return <EntitlementGate inTab={TAB_ROUTES.includes(route.name)}>{children}</EntitlementGate>;
 }

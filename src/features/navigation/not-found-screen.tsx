@@ -14,7 +14,12 @@ export function NotFoundScreen(): ReactElement {
 
   return (
     <Screen>
-      <EmptyState icon={Unlink} title={t('notFound.title')} message={t('notFound.message')} action={{ label: t('notFound.action'), onPress: openStartScreen }} />
+      <EmptyState
+        icon={Unlink}
+        title={t('notFound.title')}
+        message={t('notFound.message')}
+        action={{ label: t('notFound.action'), onPress: openStartScreen }}
+      />
     </Screen>
   );
 }

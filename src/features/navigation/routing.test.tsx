@@ -1,7 +1,7 @@
+import { createRoute, FakeError } from '@dev/fake-server/fake-route';
 import { createTestDevice } from '@test/create-test-device';
 import { renderApp } from '@test/render-app';
 
-import { createRoute, FakeError } from '@dev/fake-server/fake-route';
 
 test('a signed-out user starts on Welcome', async () => {
   const app = await renderApp(createTestDevice({ isSignedIn: false }));
@@ -29,7 +29,11 @@ test('a returning user opens the linked screen', async () => {
 
 test('a 401 leads to Sign-in', async () => {
   const device = createTestDevice();
-  device.server.override(createRoute('GET', '/profile', () => Promise.reject(new FakeError(401, 'authentication_failed'))));
+  device.server.override(
+    createRoute('GET', '/profile', () =>
+      Promise.reject(new FakeError(401, 'authentication_failed')),
+    ),
+  );
 
   const app = await renderApp(device);
 

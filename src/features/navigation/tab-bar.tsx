@@ -36,7 +36,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View style={{ backgroundColor: colors.background }}>
       <RejectedWriteBanner />
-      <View role="tablist" style={[styles.bar, { borderColor: colors.border, paddingBottom: insets.bottom }]}>
+      <View
+        role="tablist"
+        style={[styles.bar, { borderColor: colors.border, paddingBottom: insets.bottom }]}>
         {TABS.map(({ routeName, labelKey, icon }) => {
           const isSelected = state.routes[state.index]?.name === routeName;
           const color = isSelected ? 'accentText' : 'textSecondary';
@@ -45,7 +47,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <Touchable
               key={routeName}
               role="tab"
-              label={badgeCount > 0 ? t('tabs.queueWithFailures', { count: badgeCount }) : t(labelKey)}
+              label={
+                badgeCount > 0 ? t('tabs.queueWithFailures', { count: badgeCount }) : t(labelKey)
+              }
               aria-selected={isSelected}
               pressedScale={0.92}
               onPress={() => selectTab(routeName)}
@@ -54,7 +58,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 <Icon icon={icon} size={24} color={color} />
                 {badgeCount > 0 && (
                   <View style={[styles.badge, { backgroundColor: colors.accent }]}>
-                    <Text variant="caption" color="onAccent" centered numberOfLines={1} allowFontScaling={false}>
+                    <Text
+                      variant="caption"
+                      color="onAccent"
+                      centered
+                      numberOfLines={1}
+                      allowFontScaling={false}>
                       {badgeCount}
                     </Text>
                   </View>
@@ -74,5 +83,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: SPACING.sm, paddingBottom: 6 },
-  badge: { position: 'absolute', top: -4, left: 15, minWidth: 18, paddingVertical: 2, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.pill },
+  badge: {
+    position: 'absolute',
+    top: -4,
+    left: 15,
+    minWidth: 18,
+    paddingVertical: 2,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.pill,
+  },
 });

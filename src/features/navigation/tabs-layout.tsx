@@ -6,7 +6,10 @@ import { TabBar } from './tab-bar';
 
 export function TabsLayout(): ReactElement {
   return (
-    <Tabs screenOptions={{ headerShown: false }} screenLayout={renderGatedScreen} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderGatedScreen}
+      tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" />
       <Tabs.Screen name="queue" />
       <Tabs.Screen name="settings" />

@@ -1,5 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createContext, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 
 import { openAccountClient, type AccountClient } from '@/api/account-client';
 import type { Session } from '@/api/generated/types.gen';
@@ -12,7 +18,10 @@ import { useSessionState } from './session-provider';
 const SessionContext = createContext<Session | null>(null);
 
 /** Provides the account's data layer, and renders `children` once its cache is restored. */
-export function AccountProvider({ session, children }: PropsWithChildren<{ session: Session }>): ReactElement | null {
+export function AccountProvider({
+  session,
+  children,
+}: PropsWithChildren<{ session: Session }>): ReactElement | null {
   const { transport } = useServices();
   const { setSession } = useSessionState();
   const [client, setClient] = useState<AccountClient | null>(null);

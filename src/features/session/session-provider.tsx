@@ -1,4 +1,12 @@
-import { createContext, useCallback, useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 
 import type { Session } from '@/api/generated/types.gen';
 import { useServices } from '@/services/services';
