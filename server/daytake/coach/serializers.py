@@ -7,7 +7,7 @@ from daytake.coach.models import Activity, Prompt
 MAX_ACTIVITIES_PER_REQUEST = 100
 
 
-class PromptSerializer(serializers.Serializer[Prompt]):
+class PromptSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     type = serializers.ChoiceField(Prompt.Type.choices)
     question = serializers.CharField()

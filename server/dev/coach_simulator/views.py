@@ -21,4 +21,4 @@ def search_site(request: HttpRequest, site_name: str) -> HttpResponse:
         raise Http404
     query = request.GET.get("q", "")
     feed = create_feed(site_name, create_topic_phrase(query, niche=query), timezone.now())
-    return HttpResponse(feed.writeString("utf-8"), content_type=feed.content_type)
+    return HttpResponse(feed.writeString("utf-8"), content_type="application/xml")

@@ -3,6 +3,7 @@
 import calendar
 import html
 import io
+from datetime import UTC, datetime
 from typing import Any
 
 import feedparser
@@ -46,7 +47,7 @@ def parse_feed(content: bytes, *, content_type: str, host: str) -> list[FeedEntr
             title=title.removesuffix(f" - {publisher_name}")[:MAX_TITLE_LENGTH],
             summary=_read_text(item, "summary")[:MAX_SUMMARY_LENGTH],
             source_name=next(filter(_is_source_name, names), host.removeprefix("www.")),
-            published_at=calendar.timegm(published_time),
+            published_at=datetime.fromtimestamp(calendar.timegm(published_time), UTC),
         )
         entries_by_key.setdefault(item.get("id") or item.get("link") or title, entry)
     return list(entries_by_key.values())

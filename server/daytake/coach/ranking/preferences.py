@@ -16,10 +16,10 @@ EVIDENCE_BY_RESULT: dict[Result, tuple[float, float]] = {
     "dismissed": (0, 1),
     "ignored": (0, 0.5),
 }
-HALF_LIFE = timedelta(days=4)
-# The whole history weighs as much as this many recent prompts, so it cannot hide a new taste.
-MAX_LIFETIME_WEIGHT = 2.0
-PRIOR_WEIGHT = 1.5
+HALF_LIFE = timedelta(days=2)
+# The whole history counts as at most this much recent evidence, so it cannot hide a new taste.
+MAX_LIFETIME_WEIGHT = 0.5
+PRIOR_WEIGHT = 0.6
 
 
 @dataclass(frozen=True)
