@@ -1,5 +1,5 @@
 import type { CrashReporter } from '@/services/crash-reporter';
 
-export function createFakeCrashReporter(): CrashReporter {
-  return {};
+export function createFakeCrashReporter(): jest.Mocked<CrashReporter> {
+  return { reportError: jest.fn() };
 }

@@ -1,5 +1,9 @@
 import type { Passkeys } from '@/services/passkeys';
 
-export function createFakePasskeys(): Passkeys {
-  return {};
+export function createFakePasskeys(): jest.Mocked<Passkeys> {
+  return {
+    isSupported: jest.fn().mockReturnValue(true),
+    createCredential: jest.fn().mockResolvedValue({ id: 'credential' }),
+    getCredential: jest.fn().mockResolvedValue({ id: 'credential' }),
+  };
 }

@@ -1,8 +1,28 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
+import { Text } from '@/components/text';
+
+import { EditorScreen } from './editor-screen';
+import { ExperienceField } from './profile-fields';
+import { experienceSchema } from './profile-schema';
+import { useProfile } from './profile-queries';
 
 export function ExperienceScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="ExperienceScreen" />}>{null}</Screen>;
+  const { t } = useTranslation('profile');
+  const { experienceNotes } = useProfile();
+  const form = useForm({
+    resolver: zodResolver(experienceSchema),
+    defaultValues: { experienceNotes },
+    mode: 'onChange',
+  });
+
+  return (
+    <EditorScreen title={t('experience.title')} form={form}>
+      <Text color="textSecondary">{t('experience.intro')}</Text>
+      <ExperienceField form={form} />
+    </EditorScreen>
+  );
 }

@@ -1,0 +1,1 @@
+export { TimezoneScreen as default } from '@/features/profile/timezone-screen';
