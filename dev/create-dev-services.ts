@@ -44,7 +44,7 @@ export async function createDevServices(): Promise<Services> {
     crashReporter: createCrashReporterStandIn(context),
     externalLinks: createExternalLinksStandIn(),
     fileStore: createFileStoreStandIn(),
-    mediaSharing: createMediaSharingStandIn(context),
+    mediaSharing: createMediaSharingStandIn(),
     notifier: createNotifierStandIn(context),
     passkeys: createPasskeysStandIn(context),
     secureStore: createSecureStoreStandIn(),

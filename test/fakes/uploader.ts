@@ -1,5 +1,5 @@
 import type { Uploader } from '@/services/uploader';
 
-export function createFakeUploader(): Uploader {
-  return {};
+export function createFakeUploader(): jest.Mocked<Uploader> {
+  return { uploadFile: jest.fn().mockResolvedValue(200) };
 }
