@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import path from 'node:path';
 import which from 'which';
 
 export function exitWithMessage(message: string): never {
@@ -18,8 +19,8 @@ export function requireServerPython(): string {
   const { stdout } = spawnSync('poetry', ['-C', 'server', 'env', 'info', '--executable'], {
     encoding: 'utf8',
   });
-  const python = stdout.trim();
-  if (!python || spawnSync(python, ['-c', 'import django, uvicorn']).status !== 0) {
+  const python = path.resolve('server', stdout.trim());
+  if (spawnSync(python, ['-c', 'import django, uvicorn']).status !== 0) {
     exitWithMessage('The server’s packages are missing. Run: poetry -C server install');
   }
   return python;
