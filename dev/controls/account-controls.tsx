@@ -7,8 +7,8 @@ import { saveSession } from '@/features/session/session-storage';
 import { useServices } from '@/services/services';
 
 import { IS_DEMO } from '../environment';
-import { FAKE_CODE } from '../fake-server/routes/account-routes';
 import { ControlButton, ControlGroup } from './control';
+import { FAKE_CODE } from '../fake-server/routes/account-routes';
 
 const INBOX_POLL_INTERVAL_MS = 2000;
 

@@ -24,8 +24,8 @@ import { useServices } from '@/services/services';
 import { CONTROL_HEIGHT, RADIUS } from '@/theme/tokens';
 import { dayjs } from '@/utils/dayjs';
 
-import { getRegistrationErrorMessage } from './register-passkey';
 import { useAddPasskey, usePasskeys, useRemovePasskey } from './passkey-queries';
+import { getRegistrationErrorMessage } from './register-passkey';
 
 export function PasskeysScreen(): ReactElement {
   const { t } = useTranslation('account');

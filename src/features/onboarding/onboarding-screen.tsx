@@ -10,10 +10,10 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { SignOutSheet } from '@/features/account/sign-out-sheet';
 import { ExperienceField, IdentityFields } from '@/features/profile/profile-fields';
+import { useCreateProfile } from '@/features/profile/profile-queries';
 import { experienceSchema, identitySchema } from '@/features/profile/profile-schema';
 import { getPhoneTimezone } from '@/features/profile/timezones';
 import { TopicPicker } from '@/features/profile/topic-picker';
-import { useCreateProfile } from '@/features/profile/profile-queries';
 import { useTopicForm } from '@/features/profile/use-topic-form';
 
 import { OnboardingStep, type StepName } from './onboarding-step';

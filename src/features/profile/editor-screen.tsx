@@ -9,8 +9,8 @@ import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { UnsavedChangesGuard } from '@/components/unsaved-changes-guard';
 
-import { SaveStatus } from './save-status';
 import { useProfile, useUpdateProfile } from './profile-queries';
+import { SaveStatus } from './save-status';
 
 interface EditorScreenProps<Values extends Partial<Profile>> {
   title: string;

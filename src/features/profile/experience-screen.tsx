@@ -7,8 +7,8 @@ import { Text } from '@/components/text';
 
 import { EditorScreen } from './editor-screen';
 import { ExperienceField } from './profile-fields';
-import { experienceSchema } from './profile-schema';
 import { useProfile } from './profile-queries';
+import { experienceSchema } from './profile-schema';
 
 export function ExperienceScreen(): ReactElement {
   const { t } = useTranslation('profile');

@@ -13,10 +13,10 @@ import { useSession } from '@/features/session/account-provider';
 
 import { EditorScreen } from './editor-screen';
 import { IdentityFields } from './profile-fields';
+import { useProfile } from './profile-queries';
 import { identitySchema } from './profile-schema';
 import { TimezoneOffer } from './timezone-offer';
 import { getTimezoneCity } from './timezones';
-import { useProfile } from './profile-queries';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation('profile');

@@ -17,8 +17,8 @@ import { RADIUS, SPACING, TOUCH_TARGET } from '@/theme/tokens';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 import { findTopic, MAX_TOPIC_COUNT, MAX_TOPIC_LENGTH } from './profile-schema';
-import type { TopicForm } from './use-topic-form';
 import { useTopicSuggestions } from './topic-queries';
+import type { TopicForm } from './use-topic-form';
 
 const SKELETON_WIDTHS = [104, 124, 148, 76, 108, 120, 128];
 

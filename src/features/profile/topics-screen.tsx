@@ -9,12 +9,12 @@ import { Text } from '@/components/text';
 import { useShowToast } from '@/components/toast';
 import { UnsavedChangesGuard } from '@/components/unsaved-changes-guard';
 
+import { useProfile } from './profile-queries';
 import { MAX_TOPIC_COUNT } from './profile-schema';
 import { SaveStatus } from './save-status';
 import { ChipSkeletons, TopicPicker } from './topic-picker';
-import { useProfile } from './profile-queries';
-import { useTopicForm } from './use-topic-form';
 import { useTopicActions, useTopics } from './topic-queries';
+import { useTopicForm } from './use-topic-form';
 
 export function TopicsScreen(): ReactElement {
   const { t } = useTranslation('profile');

@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { getPhoneTimezone } from './timezones';
 import { useTimezone, useUpdateProfile } from './profile-queries';
+import { getPhoneTimezone } from './timezones';
 import { useStoredText } from './use-stored-text';
 
 interface TimezoneChoice {
