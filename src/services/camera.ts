@@ -23,9 +23,14 @@ export interface Recording {
   stop(): Promise<void>;
 }
 
+export interface RecordingLimits {
+  maxDurationMs: number;
+  maxSizeBytes: number;
+}
+
 export interface CameraHandle {
   /** Resolves once capture has started. */
-  startRecording(limits: { maxDurationMs: number; maxSizeBytes: number }): Promise<Recording>;
+  startRecording(limits: RecordingLimits): Promise<Recording>;
 }
 
 export interface CameraPreviewProps {

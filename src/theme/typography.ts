@@ -4,9 +4,10 @@ export const FONT_ASSETS = {
   'Inter-Regular': require('../../assets/fonts/Inter-Regular.ttf'),
   'Inter-Medium': require('../../assets/fonts/Inter-Medium.ttf'),
   'Inter-SemiBold': require('../../assets/fonts/Inter-SemiBold.ttf'),
-  'Inter-Bold': require('../../assets/fonts/Inter-Bold.ttf'),
   'Inter-ExtraBold': require('../../assets/fonts/Inter-ExtraBold.ttf'),
-  'Montserrat-Black': require('../../assets/fonts/Montserrat-Black.ttf'),
+  // The server draws posted captions with these same two files.
+  'Inter-Bold': require('../../server/daytake/takes/rendering/assets/fonts/Inter-Bold.ttf'),
+  'Montserrat-Black': require('../../server/daytake/takes/rendering/assets/fonts/Montserrat-Black.ttf'),
 };
 
 export const TEXT_STYLES = {

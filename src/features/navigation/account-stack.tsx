@@ -36,6 +36,7 @@ export function AccountStack(): ReactElement {
           <Stack.Screen name="takes/[id]/schedule" />
           <Stack.Screen name="takes/[id]/post" />
           <Stack.Screen name="settings/profile" />
+          <Stack.Screen name="settings/timezone" />
           <Stack.Screen name="settings/topics" />
           <Stack.Screen name="settings/experience" />
           <Stack.Screen name="settings/brand-guidelines" />

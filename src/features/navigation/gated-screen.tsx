@@ -7,7 +7,6 @@ const UNGATED_ROUTES = [
   '(tabs)',
   'onboarding',
   'settings',
-  'settings/profile',
   'settings/passkeys',
   'settings/subscription',
   'settings/delete-account',

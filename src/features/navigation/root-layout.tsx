@@ -10,6 +10,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useConnectivityTracking } from '@/api/connectivity';
 import { ToastProvider } from '@/components/toast';
+import { SignedOutCleanup } from '@/features/account/signed-out-cleanup';
 import { SessionProvider, useSessionState } from '@/features/session/session-provider';
 import { i18n } from '@/i18n/i18n';
 import { FONT_ASSETS } from '@/theme/typography';
@@ -31,6 +32,7 @@ export function RootLayout(): ReactElement | null {
             <ToastProvider>
               <SessionProvider>
                 <RootStack />
+                <SignedOutCleanup />
               </SessionProvider>
             </ToastProvider>
           </ThemeProvider>

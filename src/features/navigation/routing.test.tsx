@@ -2,7 +2,6 @@ import { createRoute, FakeError } from '@dev/fake-server/fake-route';
 import { createTestDevice } from '@test/create-test-device';
 import { renderApp } from '@test/render-app';
 
-
 test('a signed-out user starts on Welcome', async () => {
   const app = await renderApp(createTestDevice({ isSignedIn: false }));
 
