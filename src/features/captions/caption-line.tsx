@@ -106,16 +106,17 @@ function hideEmoji(text: string): (string | ReactElement)[] {
   );
 }
 
-function getFontStyle({ font, fontSize }: CaptionPreset, scale: number): TextStyle {
+function getFontStyle(preset: CaptionPreset, scale: number): TextStyle {
   return {
-    fontFamily: font,
-    fontSize: fontSize * scale,
+    fontFamily: preset.font,
+    fontSize: preset.fontSize * scale,
+    // The font's own height: platforms distribute any extra line height differently.
+    lineHeight: getTextHeight(preset) * scale,
     includeFontPadding: false,
-    writingDirection: 'ltr',
   };
 }
 
-/** Centres the text on the line without `lineHeight`, which each platform applies differently. */
+/** Centres the text on its line. */
 function getLayerStyle(preset: CaptionPreset, scale: number): TextStyle {
   // Android clips a shadow to the bounds of its text.
   const padding = 2 * (preset.shadow?.blurRadius ?? 0);

@@ -60,7 +60,6 @@ const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
     inset: 0,
-    direction: 'ltr',
     pointerEvents: 'none',
     userSelect: 'none',
   },

@@ -64,6 +64,8 @@ def create_subtitles(pages: Sequence[CaptionPage], *, style: str) -> SSAFile:
     subtitles.styles = {
         name: SSAStyle(
             fontname=DESIGN.fonts[preset.font].full_name,
+            # Selects the bold weight of fallback fonts.
+            bold=True,
             alignment=Alignment.BOTTOM_CENTER,
             borderstyle=border_style,
             outline=0,
