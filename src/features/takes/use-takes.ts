@@ -1,0 +1,34 @@
+import { createContext } from 'react';
+import { useStore } from 'zustand';
+
+import { useRequiredContext } from '@/utils/use-required-context';
+
+import type { LocalTake } from './take-record';
+import type { TakeStore } from './take-store';
+
+export const TakeStoreContext = createContext<TakeStore | null>(null);
+
+export function useTakeStore(): TakeStore {
+  return useRequiredContext(TakeStoreContext, 'TakeStoreContext');
+}
+
+export function useAreTakesLoaded(): boolean {
+  return useStore(useTakeStore().state, (state) => state.isLoaded);
+}
+
+/** Returns undefined until `useAreTakesLoaded`, and for a take whose video is not on this phone. */
+export function useLocalTake(id: string): LocalTake | undefined {
+  return useStore(useTakeStore().state, (state) => state.takes.get(id));
+}
+
+/** Returns the takes on this phone, newest first. */
+export function useLocalTakes(): LocalTake[] {
+  const takes = useStore(useTakeStore().state, (state) => state.takes);
+  return [...takes.values()].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+}
+
+export function useHasSaveFailed(id: string): boolean {
+  return useStore(useTakeStore().state, (state) => state.unsavedIds.includes(id));
+}
