@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createRoute, FakeError } from '@dev/fake-server/fake-route';
 import { FAKE_SESSION } from '@dev/fake-server/fake-state';
@@ -53,7 +53,7 @@ test('a code entered offline is kept for another attempt', async () => {
   await renderApp(device, CODE_URL);
   await typeText('6-digit code', FAKE_CODE);
 
-  device.server.setOnline(true);
+  act(() => device.server.setOnline(true));
   await pressButton('Sign in');
 
   expect(screen.getByRole('button', { name: 'Add a passkey' })).toBeOnTheScreen();
