@@ -45,7 +45,7 @@ export async function createDevServices(): Promise<Services> {
     externalLinks: createExternalLinksStandIn(),
     fileStore: createFileStoreStandIn(),
     mediaSharing: createMediaSharingStandIn(),
-    notifier: createNotifierStandIn(context),
+    notifier: createNotifierStandIn(),
     passkeys: createPasskeysStandIn(context),
     secureStore: createSecureStoreStandIn(),
     transport,
