@@ -91,7 +91,9 @@ function CodeForm({
           {t('code.title')}
         </Text>
         <Text variant="callout" color="textSecondary">
-          {t('code.message')} <Text variant="headline">{email}</Text>
+          {t('code.message')}
+          {'\n'}
+          <Text variant="headline">{email}</Text>
         </Text>
       </View>
       <CodeField

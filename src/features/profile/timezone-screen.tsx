@@ -1,8 +1,9 @@
+import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Timezone } from '@/api/generated/types.gen';
@@ -71,6 +72,13 @@ export function TimezoneScreen(): ReactElement {
     );
   }
 
+  const shortcutRows = (
+    <>
+      {profileTimezone !== phoneTimezone && renderRow(profileTimezone, t('timezone.current'))}
+      {renderRow(phoneTimezone, t('timezone.phone'))}
+    </>
+  );
+
   return (
     <Screen scrollable={false} header={<ScreenHeader title={t('timezone.title')} />}>
       <View style={styles.section}>
@@ -85,13 +93,13 @@ export function TimezoneScreen(): ReactElement {
           returnKeyType="search"
         />
       </View>
-      <FlatList
+      <FlashList
         data={searchTimezones(query.data ?? [], searchText)}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => renderRow(item.name, item.country)}
-        ListHeaderComponent={searchText ? null : renderRow(phoneTimezone, t('timezone.phone'))}
+        ListHeaderComponent={searchText ? null : shortcutRows}
         ListEmptyComponent={renderEmptyList()}
-        initialNumToRender={15}
+        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom: insets.bottom }}

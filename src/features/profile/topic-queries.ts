@@ -6,6 +6,7 @@ import type { NewTopicRequest, Topic, TopicSuggestions } from '@/api/generated/t
 import { useApi, useWriteQueue } from '@/api/use-api';
 
 import { useProfile } from './profile-queries';
+import { findTopic } from './profile-schema';
 
 const TOPICS_QUERY_KEY = ['topics'];
 const AFFECTED_KEYS = [TOPICS_QUERY_KEY, ['prompts']];
@@ -39,6 +40,8 @@ export function useTopicActions(): TopicActions {
   const profileId = useProfile().id;
 
   function addTopic({ label, source }: NewTopicRequest): void {
+    // Undo can come after the same label was added again.
+    if (findTopic(queryClient.getQueryData<Topic[]>(TOPICS_QUERY_KEY) ?? [], label)) return;
     const body = { id: randomUUID(), label, source };
     writeQueue.enqueue({
       method: 'POST',
