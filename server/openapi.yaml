@@ -1281,7 +1281,11 @@ components:
           format: date-time
           readOnly: true
           nullable: true
+        ruleCount:
+          type: integer
+          readOnly: true
       required:
+      - ruleCount
       - text
       - updatedAt
     BrandGuidelinesRequest:

@@ -17,7 +17,8 @@ LIST_MARKER = re.compile(
 INLINE_MARKER = re.compile(r" [•·▪] |(?<=\D) \d{1,2}[.)] (?=\D)")
 # A full stop inside the closing quote ends a sentence too, unless a list continues.
 SENTENCE_END = re.compile(
-    r'(?<=[.!?])(?<!\be\.g\.)(?<!\bi\.e\.)(?<!\bvs\.)(?<!\b[dm]r\.) +|(?<=\.") +(?!(?:and|or|not)\b|")',
+    r'(?<=[.!?])(?<!\be\.g\.)(?<!\bi\.e\.)(?<!\bvs\.)(?<!\b[dm]r\.) +|(?<=\.") +(?!(?:and|or'
+    r'|not)\b|")',
     re.IGNORECASE,
 )
 

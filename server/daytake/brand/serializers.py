@@ -2,7 +2,8 @@ from typing import Any
 
 from rest_framework import serializers
 
-from daytake.brand.models import MAX_GUIDELINES_LENGTH
+from daytake.brand.guidelines import split_guidelines
+from daytake.brand.models import MAX_GUIDELINES_LENGTH, BrandGuidelines
 from daytake.takes.limits import MAX_WORD_COUNT
 from daytake.takes.serializers import WordSerializer
 
@@ -16,6 +17,10 @@ class GuidelinesTextField(serializers.CharField):
 class BrandGuidelinesSerializer(serializers.Serializer[Any]):
     text = GuidelinesTextField(max_length=MAX_GUIDELINES_LENGTH, allow_blank=True)
     updated_at = serializers.DateTimeField(read_only=True, allow_null=True)
+    rule_count = serializers.SerializerMethodField()
+
+    def get_rule_count(self, guidelines: BrandGuidelines) -> int:
+        return len(split_guidelines(guidelines.text))
 
 
 class RunBrandCheckSerializer(serializers.Serializer[Any]):

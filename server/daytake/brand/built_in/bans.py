@@ -8,14 +8,17 @@ from daytake.brand.built_in.terms import DESCRIPTION, EXAMPLE_INTRODUCTION, Stat
 
 NEGATION = (
     r"(?:never(?: ever)?|do not|don'?t'?s?|(?:must|should|can|will)(?: not|n'?t)|cannot|can't|won't"
-    r"|not (?:allowed )?to|avoid(?:ing)?|stop|quit|skip|drop|ditch|cut(?: out)?|remove|eliminate|ban"
-    r"|steer clear of|stay away from|refrain from|no more|no|zero|without|free of|hate)"
+    r"|not (?:allowed )?to|avoid(?:ing)?|stop|quit|skip|drop|ditch|cut(?: out)?|remove|eliminate"
+    r"|ban|steer clear of|stay away from|refrain from|no more|no|zero|without|free of|hate)"
 )
-SAY = r"(?:say(?:ing)?|utter|(?:call(?:ing)?|address) (?:\w+ ){1,2}?(?=\"|\w+$)|(?:refer to|describe) .+? as)"
+SAY = (
+    r"(?:say(?:ing)?|utter|(?:call(?:ing)?|address) (?:\w+ ){1,2}?(?=\"|\w+$)"
+    r"|(?:refer to|describe) .{1,40}? as)"
+)
 WORD_LIST_HEADING = re.compile(
-    r"^(?:[\w ]* )?(?:(?:banned|forbidden|prohibited|blacklist(?:ed)?|off.limits|no.go|taboo)"
-    r"(?: words?| phrases?| terms?| list| and| or| &)*|(?:words?|phrases?|terms?) [\w' ]*?"
-    r"(?:avoid|never|not|don'?t|hate|ban)[\w ]*) ?[:=–—-] ?(?P<object>.+)"
+    r"^(?:[\w ]{0,40} )?(?:(?:banned|forbidden|prohibited|blacklist(?:ed)?|off.limits|no.go|taboo)"
+    r"(?: words?| phrases?| terms?| list| and| or| &)*|(?:words?|phrases?|terms?) [\w' ]{0,40}?"
+    r"(?:avoid|never|not|don'?t|hate|ban)[\w ]{0,40}) ?[:=–—-] ?(?P<object>.+)"
 )
 PROHIBITION = re.compile(
     rf"(?<![\w-]){NEGATION}(?![\w-])[:,]? ?(?:(?:want|like) to )?(?P<object>.+)"
@@ -40,7 +43,7 @@ OTHER_VERB = re.compile(
 )
 KNOWN_VERBS = (SAY_VERB, MENTION_VERB, OTHER_VERB)
 # After these comes a verb, and after "no" or "avoid" a noun.
-VERBAL_NEGATION = re.compile(r"(?:never|.*not|.*n'?t)(?: ever)? ")
+VERBAL_NEGATION = re.compile(r"(?:never|\w* ?not|\w+n'?t)(?: ever)? ")
 # The quoted words in these rules are limited, not banned.
 FREQUENCY_LIMIT = re.compile(r"^(?:over-?us|repeat|confuse)|more than|too (?:often|much|many)")
 TOPIC = re.compile(r"\b(?:topic|subject|talk|discuss)")
@@ -57,9 +60,8 @@ def parse_ban(statement: Statement, clause: str) -> list[Ban]:
         return []
     text = match["object"]
     # In "Never invent reviews or customers", the nouns are not words to avoid.
-    is_action = VERBAL_NEGATION.match(match[0]) and not any(
-        verb.match(text) for verb in KNOWN_VERBS
-    )
+    has_known_verb = any(verb.match(text) for verb in KNOWN_VERBS)
+    is_action = VERBAL_NEGATION.match(match[0]) and not has_known_verb
     return create_bans(statement, text, has_word_list='"' in text or not is_action)
 
 

@@ -165,7 +165,8 @@ CALL_TO_ACTION = Category(
     _parse_phrases("""
         follow for more, follow me, follow us, follow along, hit follow, subscribe, comment,
         link in bio, link in my bio, link below, save this, share this, send this, let me know,
-        tell me, dm me, message me, sign up, download, book a, check out, tag a, try this, try it"""),
+        tell me, dm me, message me, sign up, download, book a, check out, tag a,
+        try this, try it"""),
 )
 
 DISCLAIMER = Category(

@@ -8,18 +8,26 @@ from daytake.brand.built_in.rules import Ban
 from daytake.brand.built_in.terms import Statement, read_terms
 from daytake.brand.matching import tokenize
 
-USE = rf"(?:{SAY}|use|prefer|try|go with|choose|call \w+(?: \w+)??(?= \w+,| \w+ not\b)|(?:it'?s|they'?re|they are) (?=\"|\w+, not)|instead(?= \"))"
-RATHER_THAN = r"(?:(?:and |but )?(?:not|never|don'?t)(?: say| use)?|instead of|rather than|in place of|over|vs\.?)"
+USE = (
+    rf"(?:{SAY}|use|prefer|try|go with|choose|call \w+(?: \w+)??(?= \w+,| \w+ not\b)"
+    r"|(?:it'?s|they'?re|they are) (?=\"|\w+, not)|instead(?= \"))(?:\b|(?=\"))"
+)
+RATHER_THAN = (
+    r"(?:(?:and |but )?(?:not|never|don'?t)(?: say| use)?|instead of|rather than|in place of"
+    r"|over|vs\.?)"
+)
 BREAK = r" ?[,;.:(–—-]+ ?"
 # In "Say this is not advice", "not" belongs to the words to say.
 NO_COPULA = r"(?<! is)(?<! are)(?<! am)(?<!'s)(?<!'m)(?<!'re)(?<! do)(?<! does)(?<! may)"
 PATTERNS = [
     re.compile(pattern)
     for pattern in [
-        rf"(?:instead of|rather than) (?:saying |using )?(?P<banned>.+?),? (?:we |i )?{USE} ?(?P<preferred>.+)",
+        r"(?:instead of|rather than) (?:saying |using )?(?P<banned>.+?),? "
+        rf"(?:we |i )?{USE} ?(?P<preferred>.+)",
         r"\b(?:replace|swap|change) (?P<banned>.+?) (?:with|for|to) (?P<preferred>.+)",
         r"(?:^|: )(?P<banned>[^:]+?) ?(?:-+>|=>|→) ?(?P<preferred>.+)",
-        rf"\b{NEGATION}:? (?P<banned>.+?){BREAK}(?:instead,? |but |just |always )?(?:we |i )?{USE}:? ?(?P<preferred>.+)",
+        rf"\b{NEGATION}:? (?P<banned>.+?){BREAK}(?:instead,? |but |just |always )?"
+        rf"(?:we |i )?{USE}:? ?(?P<preferred>.+)",
         rf"\b{USE}:? ?(?P<preferred>.+?)(?:{BREAK}|{NO_COPULA} ){RATHER_THAN}:? (?P<banned>.+)",
         rf'(?P<preferred>"\d+")(?:{BREAK}| ){RATHER_THAN}:? (?P<banned>".+)',
         r"^(?:always )?refer to (?P<banned>(?!(?:them|it|us|me|\w+self) ).+?) as (?P<preferred>.+)",

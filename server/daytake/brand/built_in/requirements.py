@@ -8,12 +8,14 @@ from daytake.brand.built_in.rules import STOP_WORDS, Requirement, read_position
 from daytake.brand.built_in.terms import Statement, read_terms
 
 LEAD_IN = (
-    r"(?:^|[,:] |\b(?:always|must|should|(?:needs?|has|have|remember|sure|forget) to|sure (?:you|i|we)"
+    r"(?:^|[,:] |\b(?:always|must|should|(?:needs?|has|have|remember|sure|forget) to"
+    r"|sure (?:you|i|we)"
     r"|please|we|i):? )"
 )
 VERB = (
     r"(?:say|mention|include|state|add|plug|name|disclose|introduce \w+ as|have|needs?"
-    r"|(?:remind|tell) (?:people|viewers|them|everyone|followers|the audience)(?: that| to| about| of)?"
+    r"|(?:remind|tell) (?:people|viewers|them|everyone|followers"
+    r"|the audience)(?: that| to| about| of)?"
     r"|(?:start|open|begin|end|close|finish|sign.off|wrap up|greet)\b[\w ]*? (?:with|by saying))"
 )
 REQUIREMENT = re.compile(rf"{LEAD_IN}{VERB}:? (?P<object>.+)")
@@ -21,7 +23,8 @@ REQUIRED_LIST = re.compile(
     r"^(?:required|mandatory|sign.off|catchphrase|tagline)[\w -]*: ?(?P<object>.+)"
 )
 PASSIVE_REQUIREMENT = re.compile(
-    r"(?P<object>.+?) (?:must|should|has to|needs to) (?:always )?(?:be (?:said|mentioned|included)|appear)"
+    r"(?P<object>.+?) (?:must|should|has to|needs to) (?:always )?(?:be (?:said|mentioned"
+    r"|included)|appear)"
 )
 PROHIBITION = re.compile(rf"\b{NEGATION}\b(?! forget)")
 CONDITION = re.compile(

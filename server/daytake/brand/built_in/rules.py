@@ -21,7 +21,9 @@ START = re.compile(r"\b(?:start(?:ing)?|open(?:ing)?|begin(?:ning)?|greet|intro|
 END = re.compile(r"\b(?:end(?:ing)?|close|finish|sign.off|wrap up|outro|in the last)\b")
 # How near the first or last word a phrase must be to open or close the take.
 EDGE_WORD_COUNT = 25
-STOP_WORDS = {"a", "an", "the", "my", "our", "your", "this", "that", "it", "is", "are", "am", "i", "we", "to"}  # fmt: skip
+STOP_WORDS = {
+    "a", "an", "the", "my", "our", "your", "this", "that", "it", "is", "are", "am", "i", "we", "to",
+}  # fmt: skip
 
 
 @dataclass(frozen=True)

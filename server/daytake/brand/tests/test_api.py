@@ -34,7 +34,9 @@ def create_finding(index, status, phrase=""):
 
 
 def test_guidelines_are_empty_at_first(api_client):
-    assert api_client.get("/brand-guidelines").json() == {"text": "", "updatedAt": None}
+    body = api_client.get("/brand-guidelines").json()
+
+    assert body == {"text": "", "updatedAt": None, "ruleCount": 0}
 
 
 def test_guidelines_are_stored(api_client):
