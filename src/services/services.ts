@@ -2,7 +2,7 @@ import { createContext } from 'react';
 
 import { useRequiredContext } from '@/utils/use-required-context';
 
-import type { Billing } from './billing';
+import type { BillingStore } from './billing';
 import type { Camera } from './camera';
 import type { CrashReporter } from './crash-reporter';
 import type { ExternalLinks } from './external-links';
@@ -17,7 +17,7 @@ import type { VideoEditor } from './video-editor';
 
 /** Everything that the app needs from the device. An entry point hands it to `Root`. */
 export interface Services {
-  billing: Billing;
+  billing: BillingStore;
   camera: Camera;
   crashReporter: CrashReporter;
   externalLinks: ExternalLinks;

@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen } from '../support/capture-screen';
+import { expect, setDevSettings, test } from '../support/fixtures';
+
+async function captureWithText(page: Page, name: string, text: string | RegExp) {
+  await expect(page.getByText(text).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test('paywall', async ({ page, signIn }) => {
+  await signIn({ subscribed: false });
+  await page.goto('/');
+  await captureWithText(page, 'paywall', /^Buy for/);
+
+  await setDevSettings(page, { purchaseOutcome: 'fail' });
+  await page.getByRole('button', { name: /^Buy for/ }).click();
+  await captureWithText(page, 'paywall-failed', 'The purchase didn’t go through');
+
+  await setDevSettings(page, { currency: 'INR', planCount: 3, trial: true });
+  await page.reload();
+  await captureWithText(page, 'paywall-three-plans', /^Try free/);
+
+  await setDevSettings(page, { storeAvailable: false });
+  await page.goto('/record');
+  await captureWithText(page, 'paywall-unavailable', 'Plans didn’t load');
+
+  await setDevSettings(page, {
+    storeAvailable: true,
+    currency: 'JPY',
+    planCount: 1,
+    purchaseOutcome: 'succeed',
+  });
+  await page.goto('/');
+  await captureWithText(page, 'paywall-one-plan', /^Buy for/);
+  await page.getByRole('button', { name: /^Buy for/ }).click();
+  await expect(page.getByText('You’re in')).toBeVisible();
+  await page.screenshot({
+    path: 'screenshots/paywall-success-390-light.png',
+    animations: 'disabled',
+  });
+});
+
+test('subscription', async ({ page, signIn }) => {
+  const { api } = await signIn();
+  const sendEvent = (event: string) => api.post('/dev/stores/events', { data: { event } });
+  await page.goto('/settings/subscription');
+  await captureWithText(page, 'subscription', 'Daytake Yearly');
+
+  await sendEvent('fail_renewal');
+  await captureWithText(page, 'subscription-payment-problem', 'Payment problem');
+
+  await sendEvent('end_grace_period');
+  await page.goto('/');
+  await captureWithText(page, 'paywall-on-hold', 'Update payment method');
+
+  await sendEvent('expire');
+  await captureWithText(page, 'paywall-lapsed', /^Your plan ended on/);
+
+  await setDevSettings(page, { offline: true });
+  await captureWithText(page, 'paywall-offline', 'You’re offline');
+});
