@@ -1,4 +1,4 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { useState, type PropsWithChildren } from 'react';
 import { Button, TextInput } from 'react-native';
 
@@ -90,7 +90,7 @@ async function prepareOfflineRestart() {
   const device = createTestDevice();
   let app = await renderEditor(device);
   const confirmedAtMs = Date.now();
-  device.server.setOnline(false);
+  act(() => device.server.setOnline(false));
   return async (wallHours: number, uptimeHours: number) => {
     app.unmount();
     device.services.billing.getUptimeMs.mockReturnValue(uptimeHours * HOUR_MS);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createRoute, FakeError } from '@dev/fake-server/fake-route';
 import { createFakeEntitlement } from '@dev/fake-server/routes/billing-routes';
@@ -126,7 +126,7 @@ test('Try again loads the plans after the store was unavailable', async () => {
 test('nothing can be bought offline', async () => {
   await renderApp(device);
 
-  device.server.setOnline(false);
+  act(() => device.server.setOnline(false));
   await advanceTime(100);
 
   expect(screen.getByRole('button', { name: 'Waiting for connection' })).toBeDisabled();
