@@ -60,8 +60,10 @@ def render_reel(
         cover_time_ms=min(cover_time_ms, int(duration_sec * 1000) - COVER_END_MARGIN_MS),
     )
 
-    # The filter graph names both by relative path, so no path needs filter escaping.
     subtitles = create_subtitles(caption_pages, style=caption_style)
+    # A highlight then moves on the frame nearest to its time, not on the first frame after it.
+    subtitles.shift(ms=-500 // FRAME_RATE)
+    # The filter graph names both by relative path, so no path needs filter escaping.
     subtitles.save(str(output_directory / "captions.ass"))
     shutil.copytree(FONT_DIRECTORY, output_directory / "fonts", dirs_exist_ok=True)
 
