@@ -4,7 +4,7 @@ import { captureScreen } from '../support/capture-screen';
 import { expect, setDevSettings, test } from '../support/fixtures';
 
 async function captureWithText(page: Page, name: string, text: string | RegExp) {
-  await expect(page.getByText(text).first()).toBeVisible();
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await captureScreen(page, name);
 }
 
@@ -54,9 +54,43 @@ test('subscription', async ({ page, signIn }) => {
   await page.goto('/');
   await captureWithText(page, 'paywall-on-hold', 'Update payment method');
 
+  await page.route('**/posts/counts', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { scheduledCount: 3, failedCount: 0 } }),
+  );
   await sendEvent('expire');
+  await page.goto('/settings/subscription');
+  await captureWithText(page, 'subscription-ended', '3 scheduled posts will still go out');
+  await page.getByRole('button', { name: 'See plans' }).click();
   await captureWithText(page, 'paywall-lapsed', /^Your plan ended on/);
 
   await setDevSettings(page, { offline: true });
   await captureWithText(page, 'paywall-offline', 'You’re offline');
+});
+
+test('paywall with another account’s purchase', async ({ page, signIn }) => {
+  await signIn({ subscribed: false });
+  await page.goto('/');
+  await page.getByRole('button', { name: /^Buy for/ }).click();
+  await expect(page.getByText('You’re in')).toBeVisible();
+
+  await signIn({ subscribed: false, topics: ['Negotiating a raise as a night-shift RN'] });
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Restore' }).click();
+  await captureWithText(page, 'paywall-other-account', 'This plan is on another account');
+
+  await page.route('**/products', () => undefined);
+  await page.reload();
+  await captureWithText(page, 'paywall-loading', 'Loading plans');
+});
+
+test('offline for more than a day', async ({ page, signIn }) => {
+  await signIn();
+  await page.goto('/settings/subscription');
+  await expect(page.getByText('Daytake Yearly')).toBeVisible();
+  await setDevSettings(page, { offline: true });
+  await captureWithText(page, 'subscription-offline', /^You’re offline/);
+
+  await page.clock.install({ time: Date.now() + 25 * 60 * 60 * 1000 });
+  await page.goto('/');
+  await captureWithText(page, 'plan-unverified', 'Connect to continue');
 });

@@ -32,7 +32,7 @@ export function PaywallHero({
   const title = isReturning ? t('paywall.returningTitle') : t('paywall.title');
   const date = formatPlanDate(entitlement?.expiresAt ?? null);
   const endNote = hasEnded(status) && (
-    <Text variant="footnote" color="textSecondary" centered={!compact}>
+    <Text variant="footnote" centered={!compact}>
       {t('paywall.ended', { date })}
     </Text>
   );

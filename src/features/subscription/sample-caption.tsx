@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CaptionOverlay, type PlaybackClock } from '@/features/captions/caption-overlay';
@@ -21,7 +22,11 @@ export function SampleCaption(): ReactElement {
   const wordCount = pages.flatMap((page) => page.lines.flat()).length;
   const clock = useMemo(() => createClock(wordCount, isPlaying), [wordCount, isPlaying]);
 
-  return <CaptionOverlay pages={pages} style="bold" clock={clock} />;
+  return (
+    <View style={styles.frame}>
+      <CaptionOverlay pages={pages} style="bold" clock={clock} />
+    </View>
+  );
 }
 
 /** In `text`, a line break ends a line and an empty line ends a page. */
@@ -53,3 +58,8 @@ function createClock(wordCount: number, isPlaying: boolean): PlaybackClock {
     },
   };
 }
+
+const styles = StyleSheet.create({
+  // The offset keeps the enlarged caption below the creator's face.
+  frame: { position: 'absolute', top: '22%', width: '100%', height: '100%' },
+});

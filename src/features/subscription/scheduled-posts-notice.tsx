@@ -1,11 +1,11 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/api-error';
-import type { PostCounts } from '@/api/generated/types.gen';
 import { useApi } from '@/api/use-api';
+import { usePostCounts } from '@/api/use-post-counts';
 import { Banner } from '@/components/banner';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { useShowToast } from '@/components/toast';
@@ -17,7 +17,7 @@ export function ScheduledPostsNotice(): ReactElement {
   const queryClient = useQueryClient();
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const count = useScheduledPostCount();
+  const count = usePostCounts()?.scheduledCount ?? 0;
   const cancellation = useMutation({
     mutationFn: () => api.post('/posts/cancel-scheduled'),
     onSuccess: () => showToast({ message: t('scheduledPosts.cancelled') }),
@@ -50,13 +50,4 @@ export function ScheduledPostsNotice(): ReactElement {
       />
     </>
   );
-}
-
-function useScheduledPostCount(): number {
-  const api = useApi();
-  const { data } = useQuery({
-    queryKey: ['posts', 'counts'],
-    queryFn: async () => (await api.get<PostCounts>('/posts/counts')).data,
-  });
-  return data?.scheduledCount ?? 0;
 }

@@ -78,7 +78,6 @@ function SubscriptionDetails({ entitlement }: { entitlement: Entitlement }): Rea
           <ListRow
             icon={CreditCard}
             label={t('settings.manage')}
-            description={t('settings.manageDescription')}
             trailing={<Icon icon={ExternalLink} size={18} color="textSecondary" />}
             onPress={manageSubscription}
           />
