@@ -26,3 +26,6 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 
 beforeEach(() => AsyncStorage.clear());
+
+// Reanimated's mock lacks this hook.
+Object.assign(require('react-native-reanimated/mock'), { useReducedMotion: () => true });

@@ -20,6 +20,7 @@ import {
   TOUCH_TARGET,
 } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
+import { useIsForeground } from '@/utils/use-is-foreground';
 import { useRequiredContext } from '@/utils/use-required-context';
 
 import { Icon } from './icon';
@@ -35,6 +36,8 @@ export interface Toast {
   message: string;
   tone?: 'success' | 'error';
   icon?: LucideIcon;
+  /** Shows it for longer. An error or an action implies it. */
+  isLong?: boolean;
   action?: { label: string; onPress(): void };
 }
 
@@ -47,15 +50,16 @@ export function useShowToast(): (toast: Toast) => void {
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const isForeground = useIsForeground();
 
   useEffect(() => {
-    if (!toast) return;
+    // A toast shown in the background waits for the user's return.
+    if (!toast || !isForeground) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs =
-      toast.action || toast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timer = setTimeout(() => setToast(null), durationMs);
+    const isLong = toast.isLong || toast.action || toast.tone === 'error';
+    const timer = setTimeout(() => setToast(null), isLong ? LONG_DURATION_MS : SHORT_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isForeground]);
 
   return (
     <ToastContext value={setToast}>
