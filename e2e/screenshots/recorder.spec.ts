@@ -4,7 +4,7 @@ import { expect, setDevSettings, test } from '../support/fixtures';
 test('recorder', async ({ page, signIn }) => {
   await signIn();
   await page.goto('/');
-  await page.getByRole('button', { name: /^Record: / }).first().click();
+  await page.getByRole('button', { name: 'Record', exact: true }).first().click();
   await page.getByRole('button', { name: 'Cancel countdown' }).click();
   await captureScreen(page, 'recorder-idle');
 

@@ -12,11 +12,11 @@ export async function recordTake(page: Page, durationSec = DEFAULT_DURATION_SEC)
 
 /** Records the sample take for the Feed's first prompt. Ends in Review, and returns the question. */
 export async function recordFirstPrompt(page: Page, durationSec = DEFAULT_DURATION_SEC): Promise<string> {
-  const recordButton = page.getByRole('button', { name: /^Record: / }).first();
-  const label = (await recordButton.getAttribute('aria-label')) ?? '';
-  await recordButton.click();
+  const card = page.getByRole('article').first();
+  const question = await card.getByRole('heading').innerText();
+  await card.getByRole('button', { name: 'Record', exact: true }).click();
   await stopRecordingAfter(page, durationSec);
-  return label.replace('Record: ', '');
+  return question;
 }
 
 async function stopRecordingAfter(page: Page, durationSec: number): Promise<void> {

@@ -19,7 +19,7 @@ async function startRecording(device = createTestDevice()) {
 
 async function openFirstPrompt(device: TestDevice) {
   const app = await renderApp(device);
-  fireEvent.press((await screen.findAllByRole('button', { name: /^Record: / }))[0]!);
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Record' }))[0]!);
   await advanceTime(100);
   return app;
 }
