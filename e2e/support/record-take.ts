@@ -11,7 +11,10 @@ export async function recordTake(page: Page, durationSec = DEFAULT_DURATION_SEC)
 }
 
 /** Records the sample take for the Feed's first prompt. Ends in Review, and returns the question. */
-export async function recordFirstPrompt(page: Page, durationSec = DEFAULT_DURATION_SEC): Promise<string> {
+export async function recordFirstPrompt(
+  page: Page,
+  durationSec = DEFAULT_DURATION_SEC,
+): Promise<string> {
   const card = page.getByRole('article').first();
   const question = await card.getByRole('heading').innerText();
   await card.getByRole('button', { name: 'Record', exact: true }).click();

@@ -19,7 +19,13 @@ function createWrite(name: string): Write {
 
 async function openClient(userId = 'first') {
   controller = new AbortController();
-  const client = await openAccountClient({ transport: server.transport, userId, token: 'token', signal: controller.signal, onSessionEnd });
+  const client = await openAccountClient({
+    transport: server.transport,
+    userId,
+    token: 'token',
+    signal: controller.signal,
+    onSessionEnd,
+  });
   client.queryClient.mount();
   controller.signal.addEventListener('abort', () => client.queryClient.unmount());
   return client;
@@ -40,7 +46,9 @@ function rejectWrite(name: string, error: FakeError) {
 }
 
 function acceptWrites() {
-  server.override(createRoute('PUT', '/notes/:name', ({ params }) => void acceptedNames.push(params.name!)));
+  server.override(
+    createRoute('PUT', '/notes/:name', ({ params }) => void acceptedNames.push(params.name!)),
+  );
 }
 
 beforeEach(() => {
@@ -193,7 +201,11 @@ describe('cache', () => {
   test('data whose refetch failed survives a restart', async () => {
     const { queryClient } = await openClient();
     queryClient.setQueryData(['notes'], ['a']);
-    await queryClient.prefetchQuery({ queryKey: ['notes'], queryFn: () => Promise.reject(new Error()), staleTime: 0 });
+    await queryClient.prefetchQuery({
+      queryKey: ['notes'],
+      queryFn: () => Promise.reject(new Error()),
+      staleTime: 0,
+    });
     await closeClient();
 
     expect((await openClient()).queryClient.getQueryData(['notes'])).toEqual(['a']);

@@ -15,7 +15,13 @@ interface GlassButtonProps {
   disabled?: boolean;
 }
 
-export function GlassButton({ icon, label, onPress, size = TOUCH_TARGET, disabled }: GlassButtonProps): ReactElement {
+export function GlassButton({
+  icon,
+  label,
+  onPress,
+  size = TOUCH_TARGET,
+  disabled,
+}: GlassButtonProps): ReactElement {
   return (
     <Touchable label={label} onPress={() => onPress()} disabled={disabled} pressedScale={0.9}>
       {/* Opacity on an ancestor flattens glass, so only the icon dims. */}

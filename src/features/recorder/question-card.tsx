@@ -14,14 +14,21 @@ import { RADIUS, SPACING } from '@/theme/tokens';
 const MAX_HEADING_LENGTH = 90;
 
 /** The question and its talking points, at the top of the screen so that eyes stay near the lens. */
-export function QuestionCard({ prompt: { question, talkingPoints } }: { prompt: Prompt }): ReactElement {
+export function QuestionCard({
+  prompt: { question, talkingPoints },
+}: {
+  prompt: Prompt;
+}): ReactElement {
   const { t } = useTranslation('recorder');
   const [isExpanded, setIsExpanded] = useState(true);
 
   return (
     <Glass style={styles.card}>
       <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-        <Text role="heading" variant={question.length > MAX_HEADING_LENGTH ? 'headline' : 'heading'} style={styles.question}>
+        <Text
+          role="heading"
+          variant={question.length > MAX_HEADING_LENGTH ? 'headline' : 'heading'}
+          style={styles.question}>
           {question}
         </Text>
         {isExpanded &&
@@ -35,7 +42,12 @@ export function QuestionCard({ prompt: { question, talkingPoints } }: { prompt: 
           ))}
       </ScrollView>
       <View style={styles.toggle}>
-        <IconButton icon={isExpanded ? ChevronUp : ChevronDown} label={t(isExpanded ? 'hideTalkingPoints' : 'showTalkingPoints')} background={null} onPress={() => setIsExpanded(!isExpanded)} />
+        <IconButton
+          icon={isExpanded ? ChevronUp : ChevronDown}
+          label={t(isExpanded ? 'hideTalkingPoints' : 'showTalkingPoints')}
+          background={null}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
       </View>
     </Glass>
   );

@@ -17,7 +17,13 @@ const RING_SIZE = 84;
 const DISC = { size: 66, radius: 33 };
 const SQUARE = { size: 34, radius: 9 };
 
-export function RecordButton({ recorder, isCameraReady }: { recorder: Recorder; isCameraReady: boolean }): ReactElement {
+export function RecordButton({
+  recorder,
+  isCameraReady,
+}: {
+  recorder: Recorder;
+  isCameraReady: boolean;
+}): ReactElement {
   const { t } = useTranslation('recorder');
   const { accent } = useColors();
   const { phase } = recorder.state;
@@ -28,13 +34,29 @@ export function RecordButton({ recorder, isCameraReady }: { recorder: Recorder; 
   const { size, radius } = isIdle ? DISC : SQUARE;
   const shapeStyle = useAnimatedStyle(() => {
     const timing = { duration: ANIMATION_DURATION_MS };
-    return { width: withTiming(size, timing), height: withTiming(size, timing), borderRadius: withTiming(radius, timing) };
+    return {
+      width: withTiming(size, timing),
+      height: withTiming(size, timing),
+      borderRadius: withTiming(radius, timing),
+    };
   });
 
   return (
-    <Touchable label={t(`recordButton.${phase}`)} disabled={isWaiting} onPress={() => (isIdle ? recorder.startCountdown() : recorder.stop('keep'))}>
-      <ProgressRing progress={elapsedMs / MAX_DURATION_MS} size={RING_SIZE} strokeWidth={5} color={VIDEO_COLORS.foreground} trackColor={isIdle ? VIDEO_COLORS.foreground : VIDEO_COLORS.track}>
-        {isWaiting ? <ActivityIndicator color={VIDEO_COLORS.foreground} /> : <Animated.View style={[{ backgroundColor: accent }, shapeStyle]} />}
+    <Touchable
+      label={t(`recordButton.${phase}`)}
+      disabled={isWaiting}
+      onPress={() => (isIdle ? recorder.startCountdown() : recorder.stop('keep'))}>
+      <ProgressRing
+        progress={elapsedMs / MAX_DURATION_MS}
+        size={RING_SIZE}
+        strokeWidth={5}
+        color={VIDEO_COLORS.foreground}
+        trackColor={isIdle ? VIDEO_COLORS.foreground : VIDEO_COLORS.track}>
+        {isWaiting ? (
+          <ActivityIndicator color={VIDEO_COLORS.foreground} />
+        ) : (
+          <Animated.View style={[{ backgroundColor: accent }, shapeStyle]} />
+        )}
       </ProgressRing>
     </Touchable>
   );

@@ -23,7 +23,11 @@ interface RecorderControlsProps {
   onSwitchCamera(): void;
 }
 
-export function RecorderControls({ recorder, isCameraReady, onSwitchCamera }: RecorderControlsProps): ReactElement {
+export function RecorderControls({
+  recorder,
+  isCameraReady,
+  onSwitchCamera,
+}: RecorderControlsProps): ReactElement {
   const { t } = useTranslation('recorder');
   const [isConfirmingRetake, setIsConfirmingRetake] = useState(false);
   const { state } = recorder;
@@ -36,7 +40,9 @@ export function RecorderControls({ recorder, isCameraReady, onSwitchCamera }: Re
 
   return (
     <View style={styles.controls}>
-      {state.phase === 'idle' && state.problem && <Banner icon={TriangleAlert} tone="warning" message={t(`problems.${state.problem}`)} />}
+      {state.phase === 'idle' && state.problem && (
+        <Banner icon={TriangleAlert} tone="warning" message={t(`problems.${state.problem}`)} />
+      )}
       {state.phase === 'countdown' && (
         <Glass style={styles.hint}>
           <Text variant="footnoteStrong">{t('countdownHint')}</Text>
@@ -44,10 +50,23 @@ export function RecorderControls({ recorder, isCameraReady, onSwitchCamera }: Re
       )}
       <View style={styles.buttons}>
         <View style={styles.side}>
-          {isRecording && <GlassButton icon={RotateCcw} label={t('retake.label')} size={SIDE_BUTTON_SIZE} onPress={() => setIsConfirmingRetake(true)} />}
+          {isRecording && (
+            <GlassButton
+              icon={RotateCcw}
+              label={t('retake.label')}
+              size={SIDE_BUTTON_SIZE}
+              onPress={() => setIsConfirmingRetake(true)}
+            />
+          )}
         </View>
         <RecordButton recorder={recorder} isCameraReady={isCameraReady} />
-        <GlassButton icon={SwitchCamera} label={t('switchCamera')} size={SIDE_BUTTON_SIZE} disabled={state.phase !== 'idle'} onPress={onSwitchCamera} />
+        <GlassButton
+          icon={SwitchCamera}
+          label={t('switchCamera')}
+          size={SIDE_BUTTON_SIZE}
+          disabled={state.phase !== 'idle'}
+          onPress={onSwitchCamera}
+        />
       </View>
       <ConfirmSheet
         isOpen={isRecording && isConfirmingRetake}
@@ -64,7 +83,17 @@ export function RecorderControls({ recorder, isCameraReady, onSwitchCamera }: Re
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.md },
-  hint: { alignSelf: 'center', paddingHorizontal: SPACING.md, paddingVertical: 6, borderRadius: RADIUS.pill },
-  buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: SPACING.xl },
+  hint: {
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderRadius: RADIUS.pill,
+  },
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.xl,
+  },
   side: { width: SIDE_BUTTON_SIZE },
 });

@@ -21,7 +21,11 @@ interface RecorderNoticeProps {
 export function RecorderNotice({ action, ...content }: RecorderNoticeProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen header={<ScreenHeader leading={<IconButton icon={X} label={t('close')} onPress={goBack} />} />} footer={<Button {...action} />}>
+    <Screen
+      header={
+        <ScreenHeader leading={<IconButton icon={X} label={t('close')} onPress={goBack} />} />
+      }
+      footer={<Button {...action} />}>
       <EmptyState {...content} />
     </Screen>
   );

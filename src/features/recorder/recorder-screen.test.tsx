@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { createTestDevice, type TestDevice } from '@test/create-test-device';
-import type { FakeCamera } from "@test/fakes/camera";
+import type { FakeCamera } from '@test/fakes/camera';
 import { advanceTime, renderApp } from '@test/render-app';
 import { getRequestBodies, pressButton } from '@test/user-actions';
 
@@ -26,7 +26,9 @@ async function openFirstPrompt(device: TestDevice) {
 
 async function changeAppState(state: AppStateStatus) {
   AppState.currentState = state;
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, listener]) => listener);
+  const listeners = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.map(([, listener]) => listener);
   await act(async () => listeners.forEach((listener) => listener(state)));
   await advanceTime(100);
 }

@@ -35,10 +35,13 @@ function RecorderContent(): ReactElement {
   const { camera, microphone } = permissions;
   if (camera === 'granted' && microphone === 'granted') {
     // A prompt's Record button starts the countdown, unless a permission dialog came between.
-    return <Viewfinder prompt={prompt} startsAutomatically={prompt !== undefined && !wasRequested} />;
+    return (
+      <Viewfinder prompt={prompt} startsAutomatically={prompt !== undefined && !wasRequested} />
+    );
   }
   if (camera === 'denied' || microphone === 'denied') {
-    const deniedName = camera === microphone ? 'both' : camera === 'denied' ? 'camera' : 'microphone';
+    const deniedName =
+      camera === microphone ? 'both' : camera === 'denied' ? 'camera' : 'microphone';
     return (
       <RecorderNotice
         icon={deniedName === 'microphone' ? MicOff : CameraOff}
@@ -48,5 +51,12 @@ function RecorderContent(): ReactElement {
       />
     );
   }
-  return <RecorderNotice icon={Camera} title={t('permission.title')} message={t('permission.message')} action={{ label: t('permission.action'), onPress: requestPermissions }} />;
+  return (
+    <RecorderNotice
+      icon={Camera}
+      title={t('permission.title')}
+      message={t('permission.message')}
+      action={{ label: t('permission.action'), onPress: requestPermissions }}
+    />
+  );
 }

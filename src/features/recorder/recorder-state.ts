@@ -1,7 +1,8 @@
 export const COUNTDOWN_SECONDS = 3;
 
 /** Why the last attempt produced no take. */
-export type RecorderProblem = 'tooShort' | 'unplayable' | 'storageFull' | 'startFailed' | 'saveFailed';
+export type RecorderProblem =
+  'tooShort' | 'unplayable' | 'storageFull' | 'startFailed' | 'saveFailed';
 
 export type RecorderState =
   | { phase: 'idle'; problem?: RecorderProblem }
@@ -21,10 +22,14 @@ export type RecorderEvent =
 export function reduceRecorderState(state: RecorderState, event: RecorderEvent): RecorderState {
   switch (event.type) {
     case 'countdownStarted':
-      return state.phase === 'idle' ? { phase: 'countdown', secondsLeft: COUNTDOWN_SECONDS } : state;
+      return state.phase === 'idle'
+        ? { phase: 'countdown', secondsLeft: COUNTDOWN_SECONDS }
+        : state;
     case 'countdownTicked':
       if (state.phase !== 'countdown') return state;
-      return state.secondsLeft > 1 ? { phase: 'countdown', secondsLeft: state.secondsLeft - 1 } : { phase: 'starting' };
+      return state.secondsLeft > 1
+        ? { phase: 'countdown', secondsLeft: state.secondsLeft - 1 }
+        : { phase: 'starting' };
     case 'countdownCancelled':
       return state.phase === 'countdown' ? { phase: 'idle' } : state;
     case 'captureStarted':

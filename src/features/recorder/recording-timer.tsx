@@ -31,7 +31,9 @@ export function RecordingTimer({ state }: { state: RecorderState }): ReactElemen
   }
   return (
     <Glass accessible role="timer" aria-label={t('timer', { elapsed, limit })} style={styles.pill}>
-      {state.phase === 'recording' && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
+      {state.phase === 'recording' && (
+        <View style={[styles.dot, { backgroundColor: colors.accent }]} />
+      )}
       <Text variant="bodyStrong" color={isNearLimit ? 'warning' : 'text'} tabular>
         {elapsed}
       </Text>
@@ -43,7 +45,14 @@ export function RecordingTimer({ state }: { state: RecorderState }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  pill: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 14, paddingVertical: SPACING.sm, borderRadius: RADIUS.pill },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.pill,
+  },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
   limit: { opacity: 0.8 },
 });

@@ -20,7 +20,10 @@ export interface Recorder {
 interface RecorderOptions {
   cameraRef: RefObject<CameraHandle | null>;
   /** Resolves to the reason if the recording did not become a take. */
-  saveRecording(result: RecordingResult, wasInterrupted: boolean): Promise<RecorderProblem | undefined>;
+  saveRecording(
+    result: RecordingResult,
+    wasInterrupted: boolean,
+  ): Promise<RecorderProblem | undefined>;
 }
 
 interface Attempt {

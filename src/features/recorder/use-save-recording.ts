@@ -13,7 +13,10 @@ import { formatDuration } from '@/utils/format-duration';
 
 import type { RecorderProblem } from './recorder-state';
 
-type SaveRecording = (result: RecordingResult, wasInterrupted: boolean) => Promise<RecorderProblem | undefined>;
+type SaveRecording = (
+  result: RecordingResult,
+  wasInterrupted: boolean,
+) => Promise<RecorderProblem | undefined>;
 
 /** Returns the function that turns a recording into a draft and opens it in Review. */
 export function useSaveRecording(prompt: Prompt | undefined): SaveRecording {
@@ -26,14 +29,21 @@ export function useSaveRecording(prompt: Prompt | undefined): SaveRecording {
   const promptId = prompt?.id ?? null;
   const question = prompt?.question ?? '';
 
-  async function saveRecording({ uri, extension, endReason }: RecordingResult, wasInterrupted: boolean): Promise<undefined> {
+  async function saveRecording(
+    { uri, extension, endReason }: RecordingResult,
+    wasInterrupted: boolean,
+  ): Promise<undefined> {
     const take = await takeStore.createTake({ recordingUri: uri, extension, promptId, question });
     markTakeRecorded({ promptId, recordedAt: take.createdAt });
 
     const isLimitReached = endReason === 'max-duration' || endReason === 'max-size';
     if (isLimitReached || wasInterrupted) {
       const reason = isLimitReached ? endReason : 'interruption';
-      showToast({ icon: Info, message: t(`endedEarly.${reason}`, { duration: formatDuration(take.durationMs) }), isLong: true });
+      showToast({
+        icon: Info,
+        message: t(`endedEarly.${reason}`, { duration: formatDuration(take.durationMs) }),
+        isLong: true,
+      });
     }
     if (navigation.isFocused()) router.replace(`/takes/${take.id}`);
   }

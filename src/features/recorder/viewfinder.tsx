@@ -39,7 +39,9 @@ export function Viewfinder({ prompt, startsAutomatically }: ViewfinderProps): Re
   const isFocused = useIsFocused();
   const cameraRef = useRef<CameraHandle>(null);
   const [position, setPosition] = useState<CameraPosition>('front');
-  const [cameraStatus, setCameraStatus] = useState<'opening' | 'ready' | 'failed' | 'reopening'>('opening');
+  const [cameraStatus, setCameraStatus] = useState<'opening' | 'ready' | 'failed' | 'reopening'>(
+    'opening',
+  );
   const recorder = useRecorder({ cameraRef, saveRecording: useSaveRecording(prompt) });
   const { state } = recorder;
   const isVisible = isForeground && isFocused;
@@ -76,7 +78,14 @@ export function Viewfinder({ prompt, startsAutomatically }: ViewfinderProps): Re
   }
 
   return (
-    <View style={[styles.screen, { paddingTop: Math.max(insets.top, SPACING.sm) + SPACING.xs, paddingBottom: insets.bottom + SPACING.xl }]}>
+    <View
+      style={[
+        styles.screen,
+        {
+          paddingTop: Math.max(insets.top, SPACING.sm) + SPACING.xs,
+          paddingBottom: insets.bottom + SPACING.xl,
+        },
+      ]}>
       <View style={StyleSheet.absoluteFill}>
         <camera.Preview
           ref={cameraRef}
@@ -94,16 +103,33 @@ export function Viewfinder({ prompt, startsAutomatically }: ViewfinderProps): Re
         <View style={styles.headerSpacer} />
       </View>
       {prompt && <QuestionCard prompt={prompt} />}
-      <View style={styles.center}>{state.phase === 'countdown' && <Countdown secondsLeft={state.secondsLeft} />}</View>
-      <RecorderControls recorder={recorder} isCameraReady={cameraStatus === 'ready'} onSwitchCamera={() => setPosition(position === 'front' ? 'back' : 'front')} />
+      <View style={styles.center}>
+        {state.phase === 'countdown' && <Countdown secondsLeft={state.secondsLeft} />}
+      </View>
+      <RecorderControls
+        recorder={recorder}
+        isCameraReady={cameraStatus === 'ready'}
+        onSwitchCamera={() => setPosition(position === 'front' ? 'back' : 'front')}
+      />
       <DiscardGuard recorder={recorder} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, backgroundColor: VIDEO_COLORS.background },
+  screen: {
+    flex: 1,
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    backgroundColor: VIDEO_COLORS.background,
+  },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   headerSpacer: { width: TOUCH_TARGET },
-  center: { flex: 1, minHeight: 96, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  center: {
+    flex: 1,
+    minHeight: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });
