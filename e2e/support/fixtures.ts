@@ -10,6 +10,8 @@ export { expect };
 export interface AccountOptions {
   onboarded?: boolean;
   subscribed?: boolean;
+  /** Adds a channel, a streak, saved prompts, guidelines and a take in every post status. */
+  history?: boolean;
   topics?: string[];
   timezone?: string;
 }

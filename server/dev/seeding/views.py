@@ -10,12 +10,14 @@ from daytake.accounts.sessions import create_session
 from daytake.common.validation import validate_input
 from daytake.common.views import PublicAPIView
 from dev.seeding.accounts import DEFAULT_TOPIC_LABELS, seed_profile
+from dev.seeding.history import seed_history
 from dev.store_simulator.seeding import seed_subscription
 
 
 class TestAccountSerializer(serializers.Serializer[Any]):
     onboarded = serializers.BooleanField(default=True)
     subscribed = serializers.BooleanField(default=True)
+    history = serializers.BooleanField(default=False)
     topics = serializers.ListField(child=serializers.CharField(), default=DEFAULT_TOPIC_LABELS)
     timezone = serializers.CharField(default="America/New_York")
 
@@ -30,5 +32,7 @@ class TestAccountView(PublicAPIView):
             seed_profile(user=user, topic_labels=options["topics"], timezone=options["timezone"])
         if options["subscribed"]:
             seed_subscription(user=user)
+        if options["history"]:
+            seed_history(user=user)
         token = create_session(user=user)
         return Response({"token": token, "user_id": user.id, "email": user.email}, status=201)

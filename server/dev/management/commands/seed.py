@@ -5,6 +5,7 @@ from django.db import transaction
 
 from daytake.accounts.models import User
 from dev.seeding.accounts import seed_profile
+from dev.seeding.history import seed_history
 from dev.store_simulator.seeding import seed_subscription
 
 
@@ -17,6 +18,7 @@ class Command(BaseCommand):
         if created:
             seed_profile(user=subscriber)
             seed_subscription(user=subscriber)
+            seed_history(user=subscriber)
 
         non_subscriber, created = User.objects.get_or_create(email="free@daytake.test")
         if created:
