@@ -32,3 +32,11 @@ export function invertRanges(ranges: readonly Range[], durationMs: number): Rang
   gaps.push({ startMs, endMs: durationMs });
   return gaps.filter((gap) => getLengthMs(gap) > 0);
 }
+
+/** Returns `range` with `paddingMs` more on each side, within a recording of `durationMs`. */
+export function padRange({ startMs, endMs }: Range, paddingMs: number, durationMs: number): Range {
+  return {
+    startMs: Math.max(startMs - paddingMs, 0),
+    endMs: Math.min(endMs + paddingMs, durationMs),
+  };
+}

@@ -21,10 +21,7 @@ interface TakeCoverProps {
 
 export function TakeCover({ takeId, coverUrl, style }: TakeCoverProps): ReactElement {
   const backgroundColor = useColors().surfaceRaised;
-  const take = useLocalTake(takeId);
-  const path = take?.coverImageTimeMs == null ? null : getCoverPath(take, take.coverImageTimeMs);
-  const localUri = useFileUri(path);
-  const uri = path === null ? coverUrl : localUri;
+  const uri = useCoverUri(takeId) ?? coverUrl;
 
   return (
     <View aria-hidden style={[styles.cover, { backgroundColor }, style]}>
@@ -42,6 +39,13 @@ export function TakeCover({ takeId, coverUrl, style }: TakeCoverProps): ReactEle
       ) : null}
     </View>
   );
+}
+
+/** Returns the URI of a local take's cover image, once it has one. */
+export function useCoverUri(takeId: string): string | undefined {
+  const take = useLocalTake(takeId);
+  const timeMs = take?.coverImageTimeMs ?? null;
+  return useFileUri(take && timeMs !== null ? getCoverPath(take, timeMs) : null);
 }
 
 const styles = StyleSheet.create({
