@@ -1,6 +1,6 @@
 import type { Range, Word } from '@/api/generated/types.gen';
 
-import { areOverlapping, getLengthMs } from './ranges';
+import { clipRanges, getLengthMs } from './ranges';
 
 /** A silence at least this long is shortened to `RETAINED_PAUSE_MS`. */
 export const MIN_PAUSE_MS = 700;
@@ -24,14 +24,9 @@ export interface Speech {
 
 /** Returns the cuts inside `gap`, a range of the recording without a word that must be kept. */
 export function findGapCuts(gap: Range, { words, silences, durationMs }: Speech): Cut[] {
-  const spans = [...words.filter((word) => word.filler), ...silences]
-    .filter((span) => areOverlapping(span, gap))
-    .map((span) => ({
-      ...span,
-      startMs: Math.max(span.startMs, gap.startMs),
-      endMs: Math.min(span.endMs, gap.endMs),
-    }))
-    .sort((first, second) => first.startMs - second.startMs);
+  const fillers = words.filter((word) => word.filler);
+const spans = clipRanges<Span>([...fillers, ...silences], gap);
+spans.sort((first, second) => first.startMs - second.startMs);
   return groupSpans(spans).flatMap((group) => createCut(group, durationMs) ?? []);
 }
 

@@ -40,3 +40,14 @@ export function padRange({ startMs, endMs }: Range, paddingMs: number, durationM
     endMs: Math.min(endMs + paddingMs, durationMs),
   };
 }
+
+/** Returns the parts of `ranges` that lie inside `bounds`. */
+export function clipRanges<Item extends Range>(ranges: readonly Item[], bounds: Range): Item[] {
+  return ranges
+    .filter((range) => areOverlapping(range, bounds))
+    .map((range) => ({
+      ...range,
+      startMs: Math.max(range.startMs, bounds.startMs),
+      endMs: Math.min(range.endMs, bounds.endMs),
+    }));
+}

@@ -2,6 +2,7 @@ import type { VideoPlayer } from 'expo-video';
 
 import type { Range } from '@/api/generated/types.gen';
 import type { PlaybackClock } from '@/features/captions/caption-overlay';
+import { clipRanges } from '@/features/editing/ranges';
 
 const TICK_INTERVAL_MS = 33;
 /** A timer cannot hit a cut's start exactly, and early is better than late. */
@@ -20,8 +21,8 @@ type Player = Pick<VideoPlayer, 'play' | 'pause' | 'currentTime' | 'playing'>;
 export class Playback implements PlaybackClock {
   private readonly listeners = new Set<() => void>();
   private retainedRanges: readonly Range[] = [];
-  /** Replaces `retainedRanges` until it has played. */
-  private previewRange: Range | null = null;
+  /** Replace `retainedRanges` until they have played. */
+private previewRanges: readonly Range[] | null = null;
   private timeMs = 0;
   private isPlaying = false;
   /** Players seek asynchronously, and report their old position meanwhile. */
@@ -46,22 +47,21 @@ export class Playback implements PlaybackClock {
   }
 
   play(): void {
-    this.previewRange = null;
+    this.previewRanges = null;
     if (!this.findCurrentRange()) this.rewind();
     this.start();
   }
 
-  /** Plays `range` of the recording once, including any cuts inside it. */
-  preview(range: Range): void {
-    this.seek(range.startMs);
-    this.previewRange = range;
-    this.start();
-  }
+  /** Plays `range` once as it was recorded, including any cuts inside it. */
+previewOriginal(range: Range): void { this.startPreview([range]); }
+
+/** Plays `range` once as it will be posted. */
+previewEdited(range: Range): void { this.startPreview(clipRanges(this.retainedRanges, range)); }
 
   pause(): void {
     if (!this.isPlaying) return;
     this.dispose();
-    this.previewRange = null;
+    this.previewRanges = null;
     this.player.pause();
     this.notifyListeners();
   }
@@ -72,7 +72,7 @@ export class Playback implements PlaybackClock {
   }
 
   seek(timeMs: number): void {
-    this.previewRange = null;
+    this.previewRanges = null;
     this.movePlayer(timeMs);
     this.notifyListeners();
   }
@@ -80,7 +80,7 @@ export class Playback implements PlaybackClock {
   /** Pauses, and rewinds unless a preview ended. Seeking later would race with the next `play`. */
   finish(): void {
     if (!this.isPlaying) return;
-    const wasPreview = this.previewRange !== null;
+    const wasPreview = this.previewRanges !== null;
     this.pause();
     if (!wasPreview) this.rewind();
   }
@@ -99,7 +99,13 @@ export class Playback implements PlaybackClock {
     if (this.isPlaying) this.player.play();
   }
 
-  private rewind(): void {
+  private startPreview(ranges: readonly Range[]): void {
+this.seek(ranges[0]?.startMs ?? this.timeMs);
+this.previewRanges = ranges;
+this.start();
+}
+
+private rewind(): void {
     this.seek(this.retainedRanges[0]?.startMs ?? 0);
   }
 
@@ -128,7 +134,7 @@ export class Playback implements PlaybackClock {
 
   /** Returns the range that is playing, or the next one during a cut. */
   private findCurrentRange(): Range | undefined {
-    const ranges = this.previewRange ? [this.previewRange] : this.retainedRanges;
+    const ranges = this.previewRanges ?? this.retainedRanges;
     return ranges.find(({ endMs }) => this.timeMs < endMs - SKIP_LEAD_MS);
   }
 

@@ -4,9 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Range } from '@/api/generated/types.gen';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { BrandCheckSheet } from '@/features/brand-check/brand-check-sheet';
+import { padRange } from '@/features/editing/ranges';
 import { getPostedWords } from '@/features/takes/take-cuts';
 import type { LocalTake } from '@/features/takes/take-record';
 import { useTakeStore } from '@/features/takes/use-takes';
@@ -14,8 +16,8 @@ import { SPACING } from '@/theme/tokens';
 
 import type { Playback } from './playback';
 
-/** A flagged phrase plays from this long before its first word. */
-const MOMENT_LEAD_MS = 300;
+/** A flagged phrase plays with this much of the speech on each side. */
+const MOMENT_CONTEXT_MS = 500;
 
 export function ReviewFooter({
   take,
@@ -28,18 +30,15 @@ export function ReviewFooter({
   const store = useTakeStore();
   const [sheet, setSheet] = useState<'brandCheck' | 'missingCaptions' | null>(null);
   const closeSheet = () => setSheet(null);
-  const isTranscribed = take.status === 'ready';
+  // The upload waits for a transcript that is still on its way.
+const lacksCaptions = take.captionsOn && take.status === 'failed';
 
   function openSheet(name: typeof sheet): void {
     playback.pause();
     setSheet(name);
   }
 
-  function playMoment(startMs: number): void {
-    closeSheet();
-    playback.seek(Math.max(startMs - MOMENT_LEAD_MS, 0));
-    playback.play();
-  }
+  function playMoment(range: Range): void { playback.previewEdited(padRange(range, MOMENT_CONTEXT_MS, take.durationMs)); }
 
   function openSchedule(): void {
     closeSheet();
@@ -47,10 +46,7 @@ export function ReviewFooter({
     router.push(`/takes/${take.id}/schedule`);
   }
 
-  function scheduleWithoutCaptions(): void {
-    store.editTake(take.id, { captionsOn: false });
-    openSchedule();
-  }
+  
 
   return (
     <View style={styles.footer}>
@@ -58,14 +54,14 @@ export function ReviewFooter({
         variant="secondary"
         icon={ShieldCheck}
         label={t('brandCheck')}
-        disabled={!isTranscribed}
+        disabled={take.status !== 'ready'}
         onPress={() => openSheet('brandCheck')}
         style={styles.button}
       />
       <Button
         label={t('schedule')}
         onPress={
-          take.captionsOn && !isTranscribed ? () => openSheet('missingCaptions') : openSchedule
+          lacksCaptions ? () => openSheet('missingCaptions') : openSchedule
         }
         style={styles.button}
       />
@@ -83,7 +79,7 @@ export function ReviewFooter({
         message={t('missingCaptions.message')}
         confirmLabel={t('missingCaptions.confirm')}
         cancelLabel={t('missingCaptions.cancel')}
-        onConfirm={scheduleWithoutCaptions}
+        onConfirm={openSchedule}
         onClose={closeSheet}
       />
     </View>

@@ -10,7 +10,6 @@ import { IconButton } from '@/components/icon-button';
 import { ScreenHeader } from '@/components/screen-header';
 import { useShowToast } from '@/components/toast';
 import { ShareSheet } from '@/features/export/share-sheet';
-import { useRemoveTake } from '@/features/posts/use-remove-take';
 import type { LocalTake } from '@/features/takes/take-record';
 import { useTakeStore } from '@/features/takes/use-takes';
 
@@ -25,7 +24,6 @@ export function ReviewHeader({
 }): ReactElement {
   const { t } = useTranslation('review');
   const store = useTakeStore();
-  const removeTake = useRemoveTake();
   const showToast = useShowToast();
   const [sheet, setSheet] = useState<'discard' | 'share' | null>(null);
   const closeSheet = () => setSheet(null);
@@ -46,7 +44,7 @@ export function ReviewHeader({
     closeSheet();
     if (router.canDismiss()) router.dismissAll();
     else router.replace('/');
-    await removeTake(take.id);
+    await store.deleteTake(take.id);
     showToast({ message: t('discard.done'), icon: Trash2 });
   }
 

@@ -5,6 +5,7 @@ import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'reac
 import { AppState } from 'react-native';
 
 import type { Range } from '@/api/generated/types.gen';
+import { useIsEntitled } from '@/features/subscription/subscription-provider';
 
 import { Playback } from './playback';
 
@@ -23,6 +24,8 @@ export function usePlayback({ uri, retainedRanges, autoplay }: PlaybackOptions):
   const player = useVideoPlayer(uri);
   const playback = useMemo(() => new Playback(player), [player]);
   const isFocused = useIsFocused();
+// Without a subscription, the screen stays mounted behind the Paywall.
+const isVisible = useIsEntitled() && isFocused;
   const [hasFailed, setHasFailed] = useState(false);
   const isAutoplayPendingRef = useRef(autoplay);
 
@@ -35,11 +38,11 @@ export function usePlayback({ uri, retainedRanges, autoplay }: PlaybackOptions):
       isAutoplayPendingRef.current = false;
       if (AppState.currentState !== 'background') playback.play();
     }
-    if (!isFocused) return playback.pause();
+    if (!isVisible) return playback.pause();
     startWhenReady(player);
     const subscription = player.addListener('statusChange', startWhenReady);
     return () => subscription.remove();
-  }, [player, playback, isFocused]);
+  }, [player, playback, isVisible]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {

@@ -4,7 +4,6 @@ import type { Services } from '@/services/services';
 
 import {
   createRecord,
-  DEFAULT_CAPTION_STYLE,
   parseRecord,
   serializeRecord,
   type LocalTake,
@@ -65,11 +64,10 @@ export class TakeFiles {
 
     if (text) await fileStore.writeText(`${directory}/${UNREADABLE_RECORD_NAME}`, text);
     const recoveredRecord = createRecord({
-      promptId: null,
-      question: '',
+      
       createdAt: new Date().toISOString(),
       durationMs: await this.measureDuration(location.videoPath),
-      captionStyle: DEFAULT_CAPTION_STYLE,
+      
     });
     return { ...recoveredRecord, ...location };
   }
@@ -78,7 +76,7 @@ export class TakeFiles {
   async importRecording(
     id: string,
     { recordingUri, extension }: Recording,
-    fields: Pick<TakeRecord, 'promptId' | 'question' | 'captionStyle'>,
+    fields: Partial<TakeRecord>,
   ): Promise<LocalTake> {
     const directory = this.getDirectory(id);
     const videoPath = `${directory}/${VIDEO_NAME_PREFIX}${extension}`;

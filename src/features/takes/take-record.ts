@@ -43,22 +43,22 @@ export interface LocalTake extends TakeRecord {
   videoPath: string;
 }
 
-export const DEFAULT_CAPTION_STYLE = 'bold';
+
 /** The first frames are often dark while the camera adjusts its exposure. */
 const DEFAULT_COVER_TIME_MS = 1000;
 
 export function createRecord(
-  fields: Pick<TakeRecord, 'promptId' | 'question' | 'createdAt' | 'durationMs' | 'captionStyle'>,
+  fields: Pick<TakeRecord, 'createdAt' | 'durationMs'> & Partial<TakeRecord>,
 ): TakeRecord {
   return {
     version: 1,
-    status: 'recorded',
+    promptId: null, question: '', status: 'recorded',
     words: [],
     silences: [],
     levels: [],
     autoEditOn: false,
     restoredCuts: [],
-    captionsOn: true,
+    captionsOn: true, captionStyle: 'bold',
     coverTimeMs: DEFAULT_COVER_TIME_MS,
     coverImageTimeMs: null,
     hasUnsentEdits: false,

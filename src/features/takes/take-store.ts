@@ -5,8 +5,8 @@ import type { Transcription } from '@/api/generated/types.gen';
 import type { WriteQueue } from '@/api/write-queue';
 import type { Services } from '@/services/services';
 
-import { readCaptionStyle, writeCaptionStyle } from './caption-style-preference';
 import { getCoverTimeMs } from './take-cuts';
+import { readTakeDefaults, updateTakeDefaults } from './take-defaults';
 import { TakeFiles, type Recording } from './take-files';
 import type { LocalTake, TakeEdit, TakeRecord } from './take-record';
 import {
@@ -79,8 +79,7 @@ export class TakeStore {
     ...recording
   }: Recording & Pick<TakeRecord, 'promptId' | 'question'>): Promise<LocalTake> {
     await this.loading;
-    const captionStyle = await readCaptionStyle(this.options.userId);
-    const fields = { promptId, question, captionStyle };
+    const fields = { ...(await readTakeDefaults(this.options.userId)), promptId, question };
     const take = await this.files.importRecording(randomUUID(), recording, fields);
     this.sendCreation(take);
     this.setTake(take);
@@ -93,9 +92,7 @@ export class TakeStore {
     this.updateTake(id, { ...changes, hasUnsentEdits: true });
     this.updateCover(id);
     this.scheduleSync(id);
-    if (changes.captionStyle) {
-      writeCaptionStyle(this.options.userId, changes.captionStyle).catch(this.reportError);
-    }
+    void this.runFileOperation(() => updateTakeDefaults(this.options.userId, changes));
   }
 
   /** Stores the server's result. A take that has its words keeps them, with the creator's fixes. */
@@ -177,11 +174,13 @@ export class TakeStore {
   private updateCover(id: string): void {
     const replaceImage = async () => {
       const take = this.getTake(id);
-      const timeMs = take && getCoverTimeMs(take);
-      if (!take || timeMs === undefined || timeMs === take.coverImageTimeMs) return;
+if (!take) return;
+const timeMs = getCoverTimeMs(take);
+if (timeMs === take.coverImageTimeMs) return;
       await this.files.writeCover(take, timeMs);
       this.updateTake(id, { coverImageTimeMs: timeMs });
-      const obsoleteTimeMs = this.getTake(id) ? take.coverImageTimeMs : timeMs;
+      // The new image is the obsolete one if the take was deleted meanwhile.
+const obsoleteTimeMs = this.getTake(id) ? take.coverImageTimeMs : timeMs;
       if (obsoleteTimeMs === null) return;
       await this.runFileOperation(() => this.files.removeCover(take, obsoleteTimeMs));
     };

@@ -1,5 +1,6 @@
 import { useQueries } from '@tanstack/react-query';
 
+import { isApiError } from '@/api/api-error';
 import { useApi } from '@/api/use-api';
 import { useServices } from '@/services/services';
 
@@ -28,8 +29,8 @@ export function TranscriptionJobs(): null {
       refetchInterval: status === 'processing' && POLL_INTERVAL_MS,
       staleTime: 0,
       gcTime: 0,
-      // Only a lost connection throws, and the retry then waits for it to return.
-      retry: true,
+      // A retry waits for the connection. A purchase repeats a query that was refused.
+retry: (_failureCount: number, error: Error) => !isApiError(error, 'subscription_required'),
       meta: { persist: false },
     })),
   });

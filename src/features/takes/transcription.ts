@@ -14,7 +14,10 @@ interface Dependencies {
   store: TakeStore;
 }
 
-/** Sends the take's audio, or asks for the result once it is sent. Rejects only while offline. */
+/** 
+ * Sends the take's audio, or asks for the result once it is sent. Rejects only if the step has to
+ * wait, for a connection or for a subscription.
+ */
 export async function advanceTranscription(id: string, dependencies: Dependencies): Promise<void> {
   const { api, services, store } = dependencies;
   const take = store.getTake(id);
@@ -29,7 +32,7 @@ export async function advanceTranscription(id: string, dependencies: Dependencie
     // "recorded" here means that the audio never arrived.
     else store.setStatus(id, transcription.status === 'processing' ? 'processing' : 'failed');
   } catch (error) {
-    if (!onlineManager.isOnline()) throw error;
+    if (!onlineManager.isOnline() || isApiError(error, 'subscription_required')) throw error;
     if (!isApiError(error) && store.getTake(id)) services.crashReporter.reportError(error);
     // Without a clear answer, the job may be running.
     const isOutcomeUnknown = isApiError(error) && (error.status === 0 || error.status >= 500);
