@@ -19,7 +19,7 @@ def lock_upload(*, upload_id: UUID, media_status: Take.MediaStatus) -> Upload | 
     takes = Take.objects.select_for_update(of=["self"])
     take = takes.filter(upload__id=upload_id, media_status=media_status).first()
     # Read after the lock is held: the upload may have been replaced during the wait.
-    upload = take and Upload.objects.filter(id=upload_id).first()
+    upload = Upload.objects.filter(id=upload_id).first()
     if take is None or upload is None:
         return None
     upload.take = take
