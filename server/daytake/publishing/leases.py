@@ -3,6 +3,9 @@
 The dispatcher marks a due step "queued". The first worker to receive it marks it "running" under
 a new `lease_id`, and can write only while that identifier stands. When a lease expires, because a
 message was lost or a worker died, the step is due again.
+
+A transaction here updates a post at most once. A second update makes PostgreSQL recheck the
+foreign keys, which locks the take after the post and deadlocks with Cancel and Delete.
 """
 
 import uuid
@@ -11,8 +14,8 @@ from typing import Any
 from uuid import UUID
 
 from django.conf import settings
-from django.db import transaction
-from django.db.models import F
+from django.db import connection, transaction
+from django.db.models import F, QuerySet
 from django.utils import timezone
 
 from daytake.publishing.failures import Failure
@@ -20,14 +23,22 @@ from daytake.publishing.limits import MAX_LATENESS
 from daytake.publishing.models import Lease, Post, Status
 from daytake.publishing.states import transition_posts
 
+# Any number that no other PostgreSQL advisory lock of this database uses.
+DISPATCHER_LOCK_ID = 7_001
+
 
 class LeaseLostError(Exception):
     """The post was deleted, or its step was given to another worker."""
+
+    def __init__(self, post: Post) -> None:
+        super().__init__(f"Post {post.id} no longer has lease_id={post.lease_id}")
 
 
 @transaction.atomic
 def claim_due_posts() -> list[UUID]:
     """Lease the due steps and return their posts. Posts under way go before new ones."""
+    if not _try_dispatcher_lock():
+        return []
     now = timezone.now()
     posting = Post.objects.filter(status=Status.POSTING)
     lease_count = posting.filter(next_step_at__gt=now).exclude(lease="").count()
@@ -35,11 +46,10 @@ def claim_due_posts() -> list[UUID]:
 
     due_steps = posting.filter(next_step_at__lte=now).select_for_update(skip_locked=True)
     post_ids = list(due_steps.order_by("next_step_at").values_list("id", flat=True)[:capacity])
-    post_ids += _start_due_posts(now, limit=capacity - len(post_ids))
     Post.objects.filter(id__in=post_ids).update(
         lease=Lease.QUEUED, lease_id=None, next_step_at=_get_lease_expiry()
     )
-    return post_ids
+    return post_ids + _start_due_posts(now, limit=capacity - len(post_ids))
 
 
 def acquire_lease(post_id: UUID) -> Post | None:
@@ -58,8 +68,12 @@ def acquire_lease(post_id: UUID) -> Post | None:
     return posts.filter(id=post_id, lease_id=lease_id).first()
 
 
+def lock_leased_post(post: Post) -> None:
+    if not _filter_leased_post(post).select_for_update().exists():
+        raise LeaseLostError(post)
+
+
 def renew_lease(post: Post, **fields: Any) -> None:
-    """Store `fields`. Inside a transaction, this also locks the post's row."""
     _update_leased_post(post, next_step_at=_get_lease_expiry(), **fields)
 
 
@@ -69,9 +83,20 @@ def release_lease(post: Post, *, next_step_at: datetime, **fields: Any) -> None:
     )
 
 
+def _try_dispatcher_lock() -> bool:
+    """Concurrent dispatchers would each count the same capacity and together exceed it."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_try_advisory_xact_lock(%s)", [DISPATCHER_LOCK_ID])
+        return bool(cursor.fetchone()[0])
+
+
+def _filter_leased_post(post: Post) -> QuerySet[Post]:
+    return Post.objects.filter(id=post.id, lease_id=post.lease_id)
+
+
 def _update_leased_post(post: Post, **fields: Any) -> None:
-    if Post.objects.filter(id=post.id, lease_id=post.lease_id).update(**fields) == 0:
-        raise LeaseLostError(f"Post {post.id} no longer has lease_id={post.lease_id}")
+    if _filter_leased_post(post).update(**fields) == 0:
+        raise LeaseLostError(post)
     for name, value in fields.items():
         setattr(post, name, value)
 
@@ -82,7 +107,9 @@ def _start_due_posts(now: datetime, *, limit: int) -> list[UUID]:
     missed_posts = [post for post in posts if now - post.scheduled_at > MAX_LATENESS]
     timely_posts = [post for post in posts if now - post.scheduled_at <= MAX_LATENESS]
     transition_posts(missed_posts, Status.FAILED, failure=Failure.MISSED_TIME)
-    transition_posts(timely_posts, Status.POSTING)
+    transition_posts(
+        timely_posts, Status.POSTING, lease=Lease.QUEUED, next_step_at=_get_lease_expiry()
+    )
     return [post.id for post in timely_posts]
 
 

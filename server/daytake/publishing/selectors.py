@@ -1,10 +1,12 @@
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import Count, Q
+from django.contrib.postgres.aggregates import ArrayAgg
+from django.db.models import BigIntegerField, Count, Q
+from django.db.models.functions import Cast, Extract
 from django.utils import timezone
 
 from daytake.profiles.models import Profile
@@ -51,8 +53,9 @@ def _count_published_posts(user_id: UUID, zone: ZoneInfo) -> list[list[int]]:
     """
     counts = [[0] * 24 for _ in range(7)]
     posts = Post.objects.filter(user_id=user_id, status=Status.POSTED)
-    for posted_at in posts.values_list("posted_at", flat=True):
-        assert posted_at is not None
-        local_time = posted_at.astimezone(zone)
+    # One array of integers loads faster than a row for each post.
+    epoch_seconds = Cast(Extract("posted_at", "epoch", tzinfo=UTC), BigIntegerField())
+    for seconds in posts.aggregate(times=ArrayAgg(epoch_seconds, default=[]))["times"]:
+        local_time = datetime.fromtimestamp(seconds, zone)
         counts[local_time.isoweekday() % 7][local_time.hour] += 1
     return counts

@@ -52,9 +52,10 @@ def transition_posts(
     """Set `status` and `fields` on `posts`, whose row locks the caller's transaction holds."""
     posts = list(posts)
     now = timezone.now()
-    values = {**NO_PROGRESS, "status": status, "error_code": failure or "", **fields}
+    values = {**NO_PROGRESS, "status": status, "error_code": failure or ""}
     if status == Status.POSTING:
         values |= {"step": Step.CREATE_CONTAINER, "started_at": now, "next_step_at": now}
+    values |= fields
 
     for post in posts:
         if not can_transition(post, status):

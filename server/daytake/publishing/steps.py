@@ -38,6 +38,7 @@ def create_container(post: Post, client: GraphClient) -> Outcome:
     post.container_id = client.create_container(
         video_url=video_url, caption=post.caption, cover_time_ms=post.take.rendered_cover_time_ms
     )
+    post.deadline_at = None  # Each container gets the whole timeout.
     return _wait_for_instagram(post, Step.PUBLISH_CONTAINER, Failure.TIMED_OUT)
 
 

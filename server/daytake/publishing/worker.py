@@ -13,7 +13,7 @@ from daytake.instagram.channels import create_graph_client, revoke_channel
 from daytake.instagram.errors import InstagramError
 from daytake.publishing import steps
 from daytake.publishing.failures import Failure
-from daytake.publishing.leases import LeaseLostError, acquire_lease, release_lease, renew_lease
+from daytake.publishing.leases import LeaseLostError, acquire_lease, lock_leased_post, release_lease
 from daytake.publishing.limits import MAX_LATENESS
 from daytake.publishing.models import Post, Status, Step
 from daytake.publishing.outcomes import Failed, Outcome, Posted, Wait
@@ -40,7 +40,7 @@ def run_step(*, post_id: UUID) -> None:
     if post is None:
         return
     try:
-        _store_outcome(post, _execute_step(post))
+        store_outcome(post, _execute_step(post))
     except LeaseLostError as error:
         logger.warning("Step result discarded: %s", error)
 
@@ -63,7 +63,7 @@ def _execute_step(post: Post) -> Outcome:
         return steps.handle_error(post, error)
 
 
-def _store_outcome(post: Post, outcome: Outcome) -> None:
+def store_outcome(post: Post, outcome: Outcome) -> None:
     match outcome:
         case Posted():
             _mark_posted(post, outcome)
@@ -89,7 +89,7 @@ def _schedule_step(post: Post, wait: Wait) -> None:
 
 @transaction.atomic
 def _mark_posted(post: Post, outcome: Posted) -> None:
-    renew_lease(post)
+    lock_leased_post(post)
     transition_post(
         post,
         Status.POSTED,
@@ -104,5 +104,5 @@ def _mark_posted(post: Post, outcome: Posted) -> None:
 
 @transaction.atomic
 def _mark_failed(post: Post, failure: Failure) -> None:
-    renew_lease(post)
+    lock_leased_post(post)
     transition_post(post, Status.FAILED, failure=failure)

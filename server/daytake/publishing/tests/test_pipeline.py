@@ -142,6 +142,17 @@ def test_container_that_never_finishes_fails_at_the_deadline(due_post, clock):
     assert timezone.now() - due_post.scheduled_at == timedelta(minutes=30)
 
 
+def test_container_accepted_at_the_deadline_is_published(due_post, clock):
+    inject_outcome(Outcome.RATE_LIMITED)
+    run_next_step(clock)
+    clock.shift(timedelta(minutes=30))
+    dispatch_due_posts()
+
+    run_until_idle(clock, due_post)
+
+    assert due_post.status == "posted"
+
+
 def test_backoff_doubles_up_to_one_minute(due_post, clock, meta):
     meta.intercept("/media", respond_with_error(4))
 
