@@ -7,6 +7,7 @@ import { loadSession } from '@/features/session/session-storage';
 import { useServices } from '@/services/services';
 
 import { IS_DEMO } from '../environment';
+import { ControlButton, ControlGroup, SettingControl } from './control';
 import {
   currencySetting,
   devicePurchaseSetting,
@@ -17,7 +18,6 @@ import {
   storeNameSetting,
   trialSetting,
 } from '../stand-ins/billing';
-import { ControlButton, ControlGroup, SettingControl } from './control';
 
 const EVENTS_BY_LABEL = {
   Approve: 'approve',

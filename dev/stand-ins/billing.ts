@@ -2,8 +2,8 @@ import { createHttpClient } from '@/api/http-client';
 import type { BillingStore, StoreName, StorePurchaseResult } from '@/services/billing';
 
 import { createDevSetting } from '../dev-settings';
-import { createFakeProducts, type Currency, type PlanCount } from '../fake-server/fake-products';
 import type { StandInContext } from './stand-in-context';
+import { createFakeProducts, type Currency, type PlanCount } from '../fake-server/fake-products';
 
 const PAYMENT_SHEET_DURATION_MS = 700;
 

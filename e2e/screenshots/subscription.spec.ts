@@ -11,7 +11,11 @@ async function captureWithText(page: Page, name: string, text: string | RegExp) 
 test('paywall', async ({ page, signIn }) => {
   await signIn({ subscribed: false });
   await page.goto('/');
-  await captureWithText(page, 'paywall', /^Buy for/);
+  await expect(page.getByText(/^Buy for/)).toBeVisible();
+  await page.setViewportSize({ width: 375, height: 667 });
+  await expect(page.getByTestId('active-caption-word')).toHaveText('ANSWER');
+  await page.screenshot({ path: 'screenshots/paywall-375-light.png' });
+  await captureScreen(page, 'paywall');
 
   await setDevSettings(page, { purchaseOutcome: 'fail' });
   await page.getByRole('button', { name: /^Buy for/ }).click();

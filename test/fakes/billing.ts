@@ -1,6 +1,5 @@
-import { createFakeProducts } from '@dev/fake-server/fake-products';
-
 import type { BillingStore } from '@/services/billing';
+import { createFakeProducts } from '@dev/fake-server/fake-products';
 
 export const FAKE_PURCHASE_ID = '2000000000000001';
 

@@ -35,7 +35,7 @@ export function BenefitList({ compact }: { compact: boolean }): ReactElement {
           </Text>
         </View>
       ))}
-      <Text variant="footnote" color="textSecondary" centered={!compact}>
+      <Text variant="footnote" color="textSecondary" centered>
         {t('benefits.language')}
       </Text>
     </View>
@@ -44,7 +44,7 @@ export function BenefitList({ compact }: { compact: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   list: { alignSelf: 'center', maxWidth: '100%', gap: 6 },
-  compactList: { alignSelf: 'stretch', gap: 2 },
+  compactList: { gap: 2 },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flexShrink: 1 },
 });

@@ -1,9 +1,8 @@
+import { createHttpClient } from '@/api/http-client';
 import { createRoute, FakeError } from '@dev/fake-server/fake-route';
 import { FakeServer } from '@dev/fake-server/fake-server';
 import { createFakeEntitlement } from '@dev/fake-server/routes/billing-routes';
 import { createFakeBilling, FAKE_PURCHASE_ID } from '@test/fakes/billing';
-
-import { createHttpClient } from '@/api/http-client';
 
 import { createBilling } from './billing';
 

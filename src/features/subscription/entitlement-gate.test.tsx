@@ -2,19 +2,18 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { useState, type PropsWithChildren } from 'react';
 import { Button, TextInput } from 'react-native';
 
-import { createRoute, FakeError } from '@dev/fake-server/fake-route';
-import { FAKE_SESSION } from '@dev/fake-server/fake-state';
-import { createTestDevice, type TestDevice } from '@test/create-test-device';
-import { FAKE_PURCHASE_ID } from '@test/fakes/billing';
-import { advanceTime, renderApp } from '@test/render-app';
-import { pressButton } from '@test/user-actions';
-
 import { useConnectivityTracking } from '@/api/connectivity';
 import { useWriteQueue } from '@/api/use-api';
 import { ToastProvider } from '@/components/toast';
 import { AccountProvider } from '@/features/session/account-provider';
 import { SessionProvider } from '@/features/session/session-provider';
 import { ServicesContext } from '@/services/services';
+import { createRoute, FakeError } from '@dev/fake-server/fake-route';
+import { FAKE_SESSION } from '@dev/fake-server/fake-state';
+import { createTestDevice, type TestDevice } from '@test/create-test-device';
+import { FAKE_PURCHASE_ID } from '@test/fakes/billing';
+import { advanceTime, renderApp } from '@test/render-app';
+import { pressButton } from '@test/user-actions';
 
 import { EntitlementGate, usePaywallDeferral } from './entitlement-gate';
 import { SubscriptionProvider } from './subscription-provider';

@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { CreatorCards } from '@/components/creator-cards';
 import { Text } from '@/components/text';
-import { SPACING, TOUCH_TARGET } from '@/theme/tokens';
+import { SPACING } from '@/theme/tokens';
 import { useLayoutSize } from '@/utils/use-layout-size';
 
 import { formatPlanDate } from './plan-text';
@@ -12,19 +12,15 @@ import { SampleCaption } from './sample-caption';
 import { useEntitlement } from './subscription-provider';
 import { getSubscriptionStatus, hasEnded, isSuspended } from './subscription-status';
 
-const MIN_CARD_HEIGHT = 72;
+/** With less room than this, the cards give way to the plans. */
+const MIN_CARD_HEIGHT = 60;
+const HORIZONTAL_CARD_HEIGHT = 72;
 const MAX_CARD_HEIGHT = 240;
 /** The width of the fan of cards, relative to its height. */
 const FAN_ASPECT_RATIO = 1.45;
 
 /** Takes the height that the rest of the Paywall leaves over. */
-export function PaywallHero({
-  compact,
-  hasCloseButton,
-}: {
-  compact: boolean;
-  hasCloseButton: boolean;
-}): ReactElement {
+export function PaywallHero({ horizontal }: { horizontal: boolean }): ReactElement {
   const { t } = useTranslation('subscription');
   const { entitlement } = useEntitlement();
   const status = entitlement ? getSubscriptionStatus(entitlement) : 'none';
@@ -32,23 +28,19 @@ export function PaywallHero({
   const title = isReturning ? t('paywall.returningTitle') : t('paywall.title');
   const date = formatPlanDate(entitlement?.expiresAt ?? null);
   const endNote = hasEnded(status) && (
-    <Text variant="footnote" centered={!compact}>
+    <Text variant="footnote" centered={!horizontal}>
       {t('paywall.ended', { date })}
     </Text>
   );
 
-  if (compact) {
+  if (horizontal) {
     return (
-      <View style={styles.compactHero}>
+      <View style={styles.horizontalHero}>
         <View style={styles.row}>
-          <Text role="heading" variant="heading" style={styles.compactTitle}>
+          <Text role="heading" variant="heading" style={styles.horizontalTitle}>
             {title}
           </Text>
-          {hasCloseButton ? (
-            <View style={styles.closeSpace} />
-          ) : (
-            <Cards style={styles.compactCards} />
-          )}
+          <Cards style={styles.horizontalCards} />
         </View>
         {endNote}
       </View>
@@ -69,11 +61,13 @@ function Cards({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
   const [{ height }, handleLayout] = useLayoutSize();
   return (
     <View onLayout={handleLayout} style={style}>
-      <View style={StyleSheet.absoluteFill}>
-        <CreatorCards height={height}>
-          <SampleCaption />
-        </CreatorCards>
-      </View>
+      {height >= MIN_CARD_HEIGHT && (
+        <View style={StyleSheet.absoluteFill}>
+          <CreatorCards height={height}>
+            <SampleCaption />
+          </CreatorCards>
+        </View>
+      )}
     </View>
   );
 }
@@ -82,14 +76,12 @@ const styles = StyleSheet.create({
   hero: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm },
   cards: {
     flexGrow: 1,
-    minHeight: MIN_CARD_HEIGHT,
     maxHeight: MAX_CARD_HEIGHT,
     marginBottom: SPACING.xs,
   },
   title: { fontSize: 28, lineHeight: 33 },
-  compactHero: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs },
+  horizontalHero: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
-  compactTitle: { flex: 1 },
-  compactCards: { height: MIN_CARD_HEIGHT, aspectRatio: FAN_ASPECT_RATIO },
-  closeSpace: { width: TOUCH_TARGET },
+  horizontalTitle: { flex: 1 },
+  horizontalCards: { height: HORIZONTAL_CARD_HEIGHT, aspectRatio: FAN_ASPECT_RATIO },
 });

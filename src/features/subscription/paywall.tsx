@@ -32,7 +32,10 @@ import { getSubscriptionStatus, isSuspended, type SubscriptionStatus } from './s
 import { useManageSubscription } from './use-manage-subscription';
 import { usePurchaseFlow, type PurchaseFlow } from './use-purchase-flow';
 
+/** Below this height, rows and gaps are compact. */
 const MIN_REGULAR_HEIGHT = 700;
+/** Below this height, the hero is one row and the plans come before the benefits. */
+const MIN_STACKED_HEIGHT = 560;
 
 /** What the Paywall offers in its current state. */
 interface Offer {
@@ -47,6 +50,7 @@ export function Paywall({ inTab }: { inTab: boolean }): ReactElement {
   const status = entitlement ? getSubscriptionStatus(entitlement) : 'none';
   const [{ height }, handleLayout] = useLayoutSize();
   const compact = height > 0 && height < MIN_REGULAR_HEIGHT;
+  const isVeryShort = compact && height < MIN_STACKED_HEIGHT;
   const topInset = useSafeAreaInsets().top;
   const flow = usePurchaseFlow();
   const { content, action, terms } = useOffer(status, flow, compact);
@@ -72,11 +76,11 @@ export function Paywall({ inTab }: { inTab: boolean }): ReactElement {
         backdrop={<AccentGlow />}
         footer={footer}
         contentStyle={[styles.content, compact && styles.compactContent]}>
-        <PaywallHero compact={compact} hasCloseButton={!inTab} />
+        <PaywallHero horizontal={isVeryShort} />
         <ScheduledPostsNotice />
-        {compact && content}
+        {isVeryShort && content}
         <BenefitList compact={compact} />
-        {!compact && content}
+        {!isVeryShort && content}
       </Screen>
       {!inTab && (
         <View style={[styles.close, { top: topInset + SPACING.sm }]}>
@@ -158,6 +162,7 @@ function useOffer(status: SubscriptionStatus, flow: PurchaseFlow, compact: boole
   return {
     content: <PlanListSkeleton compact={compact} />,
     action: { label: t('paywall.loadingPlans'), disabled: true, onPress: refetch },
+    terms: t('paywall.generalTerms'),
   };
 }
 

@@ -1,11 +1,10 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import type { Entitlement } from '@/api/generated/types.gen';
 import { createRoute } from '@dev/fake-server/fake-route';
 import { createFakeEntitlement } from '@dev/fake-server/routes/billing-routes';
 import { createTestDevice } from '@test/create-test-device';
 import { advanceTime, renderApp } from '@test/render-app';
-
-import type { Entitlement } from '@/api/generated/types.gen';
 
 function createDevice(overrides: Partial<Entitlement>) {
   const device = createTestDevice();
