@@ -25,7 +25,10 @@ test('Review panels', async ({ page, signIn }) => {
   await captureScreen(page, 'review-auto-edit-off');
 
   await page.getByRole('switch', { name: 'Auto-edit' }).click();
-  await page.getByRole('button', { name: /^Restore/ }).nth(1).click();
+  await page
+    .getByRole('button', { name: /^Restore/ })
+    .nth(1)
+    .click();
   await page.getByRole('tab', { name: 'Words' }).click();
   await pressButton(page, 'to');
   await captureScreen(page, 'review-words');
@@ -62,12 +65,12 @@ test('Review without a transcript', async ({ page, signIn }) => {
   await expect(page.getByText('Taking longer than usual')).toBeVisible();
   await captureScreen(page, 'review-delayed');
 
-  await setDevSettings(page, { isOffline: true });
+  await setDevSettings(page, { offline: true });
   await expect(page.getByText('Waiting for connection')).toBeVisible();
   await captureScreen(page, 'review-offline');
 
   await answerTranscription(page, 'failed');
-  await setDevSettings(page, { isOffline: false });
+  await setDevSettings(page, { offline: false });
   await expect(page.getByText('We couldn’t transcribe this')).toBeVisible();
   await captureScreen(page, 'review-failed');
 
@@ -83,7 +86,12 @@ test('Review of a take on another device', async ({ page, signIn }) => {
   const question = 'Is it too late to start investing at 35?';
   const transcript = 'It is never too late, and thirty years is a long time for money to grow.'
     .split(' ')
-    .map((text, index) => ({ text, startMs: index * 300, endMs: index * 300 + 300, filler: false }));
+    .map((text, index) => ({
+      text,
+      startMs: index * 300,
+      endMs: index * 300 + 300,
+      filler: false,
+    }));
   await api.post('/takes', {
     data: { id, promptId: null, question, durationSec: 12, createdAt: new Date() },
   });

@@ -25,8 +25,8 @@ export interface Speech {
 /** Returns the cuts inside `gap`, a range of the recording without a word that must be kept. */
 export function findGapCuts(gap: Range, { words, silences, durationMs }: Speech): Cut[] {
   const fillers = words.filter((word) => word.filler);
-const spans = clipRanges<Span>([...fillers, ...silences], gap);
-spans.sort((first, second) => first.startMs - second.startMs);
+  const spans = clipRanges<Span>([...fillers, ...silences], gap);
+  spans.sort((first, second) => first.startMs - second.startMs);
   return groupSpans(spans).flatMap((group) => createCut(group, durationMs) ?? []);
 }
 

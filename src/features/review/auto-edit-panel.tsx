@@ -89,7 +89,9 @@ export function AutoEditPanel({ take, playback, onEdit }: AutoEditPanelProps): R
               key={cut.startMs}
               cut={cut}
               isRestored={isCutRestored(cut, restoredCuts)}
-              onPreview={() => playback.previewOriginal(padRange(cut, PREVIEW_CONTEXT_MS, durationMs))}
+              onPreview={() =>
+                playback.previewOriginal(padRange(cut, PREVIEW_CONTEXT_MS, durationMs))
+              }
               onToggle={() => toggleCut(cut)}
             />
           ))}

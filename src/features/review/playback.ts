@@ -22,7 +22,7 @@ export class Playback implements PlaybackClock {
   private readonly listeners = new Set<() => void>();
   private retainedRanges: readonly Range[] = [];
   /** Replace `retainedRanges` until they have played. */
-private previewRanges: readonly Range[] | null = null;
+  private previewRanges: readonly Range[] | null = null;
   private timeMs = 0;
   private isPlaying = false;
   /** Players seek asynchronously, and report their old position meanwhile. */
@@ -53,10 +53,14 @@ private previewRanges: readonly Range[] | null = null;
   }
 
   /** Plays `range` once as it was recorded, including any cuts inside it. */
-previewOriginal(range: Range): void { this.startPreview([range]); }
+  previewOriginal(range: Range): void {
+    this.startPreview([range]);
+  }
 
-/** Plays `range` once as it will be posted. */
-previewEdited(range: Range): void { this.startPreview(clipRanges(this.retainedRanges, range)); }
+  /** Plays `range` once as it will be posted. */
+  previewEdited(range: Range): void {
+    this.startPreview(clipRanges(this.retainedRanges, range));
+  }
 
   pause(): void {
     if (!this.isPlaying) return;
@@ -100,12 +104,12 @@ previewEdited(range: Range): void { this.startPreview(clipRanges(this.retainedRa
   }
 
   private startPreview(ranges: readonly Range[]): void {
-this.seek(ranges[0]?.startMs ?? this.timeMs);
-this.previewRanges = ranges;
-this.start();
-}
+    this.seek(ranges[0]?.startMs ?? this.timeMs);
+    this.previewRanges = ranges;
+    this.start();
+  }
 
-private rewind(): void {
+  private rewind(): void {
     this.seek(this.retainedRanges[0]?.startMs ?? 0);
   }
 

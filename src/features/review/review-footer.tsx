@@ -31,22 +31,22 @@ export function ReviewFooter({
   const [sheet, setSheet] = useState<'brandCheck' | 'missingCaptions' | null>(null);
   const closeSheet = () => setSheet(null);
   // The upload waits for a transcript that is still on its way.
-const lacksCaptions = take.captionsOn && take.status === 'failed';
+  const lacksCaptions = take.captionsOn && take.status === 'failed';
 
   function openSheet(name: typeof sheet): void {
     playback.pause();
     setSheet(name);
   }
 
-  function playMoment(range: Range): void { playback.previewEdited(padRange(range, MOMENT_CONTEXT_MS, take.durationMs)); }
+  function playMoment(range: Range): void {
+    playback.previewEdited(padRange(range, MOMENT_CONTEXT_MS, take.durationMs));
+  }
 
   function openSchedule(): void {
     closeSheet();
     store.sendTake(take.id);
     router.push(`/takes/${take.id}/schedule`);
   }
-
-  
 
   return (
     <View style={styles.footer}>
@@ -60,9 +60,7 @@ const lacksCaptions = take.captionsOn && take.status === 'failed';
       />
       <Button
         label={t('schedule')}
-        onPress={
-          lacksCaptions ? () => openSheet('missingCaptions') : openSchedule
-        }
+        onPress={lacksCaptions ? () => openSheet('missingCaptions') : openSchedule}
         style={styles.button}
       />
       <BrandCheckSheet

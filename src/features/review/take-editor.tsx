@@ -111,7 +111,9 @@ export function TakeEditor({ take, uri }: { take: LocalTake; uri: string }): Rea
           <WordEditor
             words={words}
             index={editedIndex}
-            onListen={() => playback.previewOriginal(padRange(editedWord, WORD_CONTEXT_MS, durationMs))}
+            onListen={() =>
+              playback.previewOriginal(padRange(editedWord, WORD_CONTEXT_MS, durationMs))
+            }
             onSave={(nextWords) => applyEdit({ words: nextWords })}
             onClose={closeWordEditor}
           />

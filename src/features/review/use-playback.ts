@@ -24,8 +24,8 @@ export function usePlayback({ uri, retainedRanges, autoplay }: PlaybackOptions):
   const player = useVideoPlayer(uri);
   const playback = useMemo(() => new Playback(player), [player]);
   const isFocused = useIsFocused();
-// Without a subscription, the screen stays mounted behind the Paywall.
-const isVisible = useIsEntitled() && isFocused;
+  // Without a subscription, the screen stays mounted behind the Paywall.
+  const isVisible = useIsEntitled() && isFocused;
   const [hasFailed, setHasFailed] = useState(false);
   const isAutoplayPendingRef = useRef(autoplay);
 

@@ -27,8 +27,15 @@ export async function readTakeDefaults(userId: string): Promise<TakeDefaults> {
 }
 
 /** Stores those of `changes` that carry over. */
-export async function updateTakeDefaults(userId: string, changes: Partial<TakeEdit>): Promise<void> {
+export async function updateTakeDefaults(
+  userId: string,
+  changes: Partial<TakeEdit>,
+): Promise<void> {
   if (changes.captionStyle === undefined && changes.autoEditOn === undefined) return;
-  const defaults = storedSchema.parse({ ...(await readTakeDefaults(userId)), ...changes, version: 1 });
+  const defaults = storedSchema.parse({
+    ...(await readTakeDefaults(userId)),
+    ...changes,
+    version: 1,
+  });
   await AsyncStorage.setItem(getAccountStorageKey(userId, STORAGE_NAME), JSON.stringify(defaults));
 }

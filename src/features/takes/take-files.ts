@@ -64,10 +64,8 @@ export class TakeFiles {
 
     if (text) await fileStore.writeText(`${directory}/${UNREADABLE_RECORD_NAME}`, text);
     const recoveredRecord = createRecord({
-      
       createdAt: new Date().toISOString(),
       durationMs: await this.measureDuration(location.videoPath),
-      
     });
     return { ...recoveredRecord, ...location };
   }

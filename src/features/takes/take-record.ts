@@ -43,7 +43,6 @@ export interface LocalTake extends TakeRecord {
   videoPath: string;
 }
 
-
 /** The first frames are often dark while the camera adjusts its exposure. */
 const DEFAULT_COVER_TIME_MS = 1000;
 
@@ -52,13 +51,16 @@ export function createRecord(
 ): TakeRecord {
   return {
     version: 1,
-    promptId: null, question: '', status: 'recorded',
+    promptId: null,
+    question: '',
+    status: 'recorded',
     words: [],
     silences: [],
     levels: [],
     autoEditOn: false,
     restoredCuts: [],
-    captionsOn: true, captionStyle: 'bold',
+    captionsOn: true,
+    captionStyle: 'bold',
     coverTimeMs: DEFAULT_COVER_TIME_MS,
     coverImageTimeMs: null,
     hasUnsentEdits: false,

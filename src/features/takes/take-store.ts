@@ -174,13 +174,13 @@ export class TakeStore {
   private updateCover(id: string): void {
     const replaceImage = async () => {
       const take = this.getTake(id);
-if (!take) return;
-const timeMs = getCoverTimeMs(take);
-if (timeMs === take.coverImageTimeMs) return;
+      if (!take) return;
+      const timeMs = getCoverTimeMs(take);
+      if (timeMs === take.coverImageTimeMs) return;
       await this.files.writeCover(take, timeMs);
       this.updateTake(id, { coverImageTimeMs: timeMs });
       // The new image is the obsolete one if the take was deleted meanwhile.
-const obsoleteTimeMs = this.getTake(id) ? take.coverImageTimeMs : timeMs;
+      const obsoleteTimeMs = this.getTake(id) ? take.coverImageTimeMs : timeMs;
       if (obsoleteTimeMs === null) return;
       await this.runFileOperation(() => this.files.removeCover(take, obsoleteTimeMs));
     };

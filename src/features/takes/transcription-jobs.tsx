@@ -30,7 +30,7 @@ export function TranscriptionJobs(): null {
       staleTime: 0,
       gcTime: 0,
       // A retry waits for the connection. A purchase repeats a query that was refused.
-retry: (_failureCount: number, error: Error) => !isApiError(error, 'subscription_required'),
+      retry: (_failureCount: number, error: Error) => !isApiError(error, 'subscription_required'),
       meta: { persist: false },
     })),
   });

@@ -14,7 +14,7 @@ interface Dependencies {
   store: TakeStore;
 }
 
-/** 
+/**
  * Sends the take's audio, or asks for the result once it is sent. Rejects only if the step has to
  * wait, for a connection or for a subscription.
  */
