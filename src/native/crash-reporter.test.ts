@@ -53,7 +53,9 @@ test('a report has the type, the position and the phone model', async () => {
 
   const event = JSON.parse(report.split('\n')[2]!);
   expect(event.contexts.device).toEqual({ model: 'Pixel 9' });
-  expect(event.exception.values.find(({ type }: Sentry.Exception) => type === 'TypeError')).toMatchObject({
+  expect(
+    event.exception.values.find(({ type }: Sentry.Exception) => type === 'TypeError'),
+  ).toMatchObject({
     stacktrace: { frames: [{ lineno: 1, colno: 4567 }] },
   });
 });

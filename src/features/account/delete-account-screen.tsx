@@ -19,6 +19,8 @@ import { ScreenHeader } from '@/components/screen-header';
 import { Text } from '@/components/text';
 import { useSession } from '@/features/session/account-provider';
 import { useSessionState } from '@/features/session/session-provider';
+import { useEntitlement } from '@/features/subscription/subscription-provider';
+import { useManageSubscription } from '@/features/subscription/use-manage-subscription';
 import { useServices } from '@/services/services';
 
 import { deleteAccount } from './account-deletion';
@@ -35,6 +37,8 @@ export function DeleteAccountScreen(): ReactElement {
   const { transport } = useServices();
   const session = useSession();
   const { setSession } = useSessionState();
+  const hasPurchased = Boolean(useEntitlement().entitlement?.store);
+  const manageSubscription = useManageSubscription();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const { mutate, error, isPending } = useMutation({
@@ -72,6 +76,14 @@ export function DeleteAccountScreen(): ReactElement {
         title={t('deletion.subscriptionTitle')}
         message={t('deletion.subscriptionMessage')}
       />
+      {hasPurchased && (
+        <Button
+          label={t('deletion.manageSubscription')}
+          variant="link"
+          compact
+          onPress={manageSubscription}
+        />
+      )}
       <Text color="textSecondary">{t('deletion.intro', { email: session.email })}</Text>
       <ListGroup>
         {DELETED_ITEMS.map(({ name, icon }) => (

@@ -18,6 +18,7 @@ import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useShowToast } from '@/components/toast';
 import { useSessionState } from '@/features/session/session-provider';
+import { SampleCaption } from '@/features/subscription/sample-caption';
 import { useServices } from '@/services/services';
 import { SPACING } from '@/theme/tokens';
 import { useLayoutSize } from '@/utils/use-layout-size';
@@ -46,7 +47,9 @@ export function WelcomeScreen(): ReactElement {
       <Logo />
       <View style={styles.hero} onLayout={handleHeroLayout}>
         <View style={styles.cards}>
-          <CreatorCards height={Math.min(heroSize.height, MAX_HERO_HEIGHT)} />
+          <CreatorCards height={Math.min(heroSize.height, MAX_HERO_HEIGHT)}>
+            <SampleCaption />
+          </CreatorCards>
         </View>
       </View>
       <Text role="heading" variant="title" centered>

@@ -23,9 +23,12 @@ import { SectionLabel } from '@/components/section-label';
 import { Text } from '@/components/text';
 import { usePasskeys } from '@/features/account/passkey-queries';
 import { SignOutSheet } from '@/features/account/sign-out-sheet';
+import { useBrandGuidelinesSummary } from '@/features/brand-check/guidelines-queries';
 import { TimezoneOffer } from '@/features/profile/timezone-offer';
 import { useTopics } from '@/features/profile/topic-queries';
-import { useServices } from '@/services/services';
+import { useReminderSummary } from '@/features/reminder/use-reminder-summary';
+import { useLegalLinks } from '@/features/subscription/use-legal-links';
+import { useSubscriptionSummary } from '@/features/subscription/use-subscription-summary';
 
 import { ProfileCard } from './profile-card';
 
@@ -66,6 +69,8 @@ export function SettingsScreen(): ReactElement {
 function CoachRows(): ReactElement {
   const { t } = useTranslation('settings');
   const topicCount = useTopics().data?.length;
+  const guidelinesSummary = useBrandGuidelinesSummary();
+  const reminderSummary = useReminderSummary();
 
   return (
     <ListGroup>
@@ -83,11 +88,13 @@ function CoachRows(): ReactElement {
       <ListRow
         icon={ShieldCheck}
         label={t('brandGuidelines')}
+        value={guidelinesSummary}
         onPress={() => router.push('/settings/brand-guidelines')}
       />
       <ListRow
         icon={Bell}
         label={t('reminder')}
+        value={reminderSummary}
         onPress={() => router.push('/settings/reminder')}
       />
     </ListGroup>
@@ -96,6 +103,7 @@ function CoachRows(): ReactElement {
 
 function AccountRows(): ReactElement {
   const { t } = useTranslation('settings');
+  const subscriptionSummary = useSubscriptionSummary();
   const passkeyCount = usePasskeys().data?.length;
 
   return (
@@ -108,6 +116,7 @@ function AccountRows(): ReactElement {
       <ListRow
         icon={CreditCard}
         label={t('subscription')}
+        value={subscriptionSummary}
         onPress={() => router.push('/settings/subscription')}
       />
       <ListRow
@@ -122,9 +131,7 @@ function AccountRows(): ReactElement {
 
 function AboutFooter(): ReactElement {
   const { t } = useTranslation('settings');
-  const { externalLinks, transport } = useServices();
-  const openTerms = () => externalLinks.openPage(`${transport.baseUrl}/terms`);
-  const openPrivacy = () => externalLinks.openPage(`${transport.baseUrl}/privacy`);
+  const { openTerms, openPrivacy } = useLegalLinks();
 
   return (
     <View>
