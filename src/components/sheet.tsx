@@ -4,13 +4,13 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/tokens';
-import { useColors } from '@/theme/use-colors';
+import { ForcedDarkContext, useColors } from '@/theme/use-colors';
 
 import { Text } from './text';
 
@@ -25,6 +25,7 @@ interface SheetProps {
 /** A bottom sheet as tall as its content. It renders at the app's root, outside local contexts. */
 export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactElement {
   const colors = useColors();
+  const isForcedDark = use(ForcedDarkContext);
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
@@ -61,21 +62,23 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactEl
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: colors.sheet, borderRadius: RADIUS.sheet }}
       handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}>
-      <BottomSheetScrollView showsVerticalScrollIndicator={false}>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
-          {title ? (
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-          ) : null}
-          {children}
-        </View>
-      </BottomSheetScrollView>
+      <ForcedDarkContext value={isForcedDark}>
+        <BottomSheetScrollView showsVerticalScrollIndicator={false}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
+            {title ? (
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+            ) : null}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </ForcedDarkContext>
     </BottomSheetModal>
   );
 }

@@ -1,5 +1,5 @@
-import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, use, useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
@@ -7,10 +7,15 @@ import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 export const ForcedDarkContext = createContext(false);
 
 export function useIsDark(): boolean {
-  const colorScheme = useColorScheme();
+  const colorScheme = useSyncExternalStore(subscribeToAppearance, Appearance.getColorScheme);
   return use(ForcedDarkContext) || colorScheme === 'dark';
 }
 
 export function useColors(): Colors {
   return useIsDark() ? DARK_COLORS : LIGHT_COLORS;
+}
+
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
 }

@@ -127,7 +127,6 @@ const styles = StyleSheet.create({
   headerSpacer: { width: TOUCH_TARGET },
   center: {
     flex: 1,
-    minHeight: 96,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',
