@@ -5,6 +5,7 @@ import type { Services } from '@/services/services';
 
 import { loadDevSettings } from './dev-settings';
 import { API_URL, IS_DEMO } from './environment';
+import { seedDemoQueue } from './fake-server/demo-queue';
 import { FakeServer } from './fake-server/fake-server';
 import { createBillingStandIn } from './stand-ins/billing';
 import { createCameraStandIn } from './stand-ins/camera';
@@ -25,9 +26,7 @@ const DEMO_LATENCY_MS = 150;
 export async function createDevServices(): Promise<Services> {
   await loadDevSettings();
   const transport = addOfflineSwitch(
-    IS_DEMO
-      ? new FakeServer({ latencyMs: DEMO_LATENCY_MS }).transport
-      : createHttpTransport(API_URL),
+    IS_DEMO ? createDemoServer().transport : createHttpTransport(API_URL),
   );
   const context = { transport, isDemo: IS_DEMO };
   const billing = createBillingStandIn(context);
@@ -52,4 +51,10 @@ export async function createDevServices(): Promise<Services> {
     uploader: createUploaderStandIn(context),
     videoEditor: createVideoEditorStandIn(context),
   };
+}
+
+function createDemoServer(): FakeServer {
+  const server = new FakeServer({ latencyMs: DEMO_LATENCY_MS });
+  seedDemoQueue(server.state);
+  return server;
 }

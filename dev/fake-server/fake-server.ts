@@ -4,7 +4,7 @@ import { match } from 'path-to-regexp';
 import type { EventListener, Transport } from '@/services/transport';
 
 import { FakeError, type FakeRequest, type FakeRoute } from './fake-route';
-import type { FakeState } from './fake-state';
+import { FAKE_CHANNEL, type FakeState } from './fake-state';
 import { createAccountRoutes } from './routes/account-routes';
 import { createBillingRoutes } from './routes/billing-routes';
 import { createBrandRoutes } from './routes/brand-routes';
@@ -58,7 +58,14 @@ export class FakeServer {
   constructor({ isOnboarded = true, isSubscribed = true, latencyMs = 0 }: FakeServerOptions = {}) {
     const emitChange = (resource: string) =>
       this.eventListeners.forEach((listener) => listener.onChange(resource));
-    this.state = { isOnboarded, isSubscribed, takes: new Map(), emitChange };
+    this.state = {
+      isOnboarded,
+      isSubscribed,
+      takes: new Map(),
+      channel: FAKE_CHANNEL,
+      posts: new Map(),
+      emitChange,
+    };
     this.routes = ROUTE_FACTORIES.flatMap((createRoutes) => createRoutes(this.state));
     this.latencyMs = latencyMs;
   }

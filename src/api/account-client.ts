@@ -81,7 +81,11 @@ function subscribeWhileOnline(options: AccountClientOptions, queryClient: QueryC
     if (!isOnline) return;
     closeSocket = options.transport.subscribeToEvents(options.token, {
       onConnect: () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
-      onChange: (resource) => void queryClient.invalidateQueries({ queryKey: [resource] }),
+      onChange: (resource) =>
+        void queryClient.invalidateQueries({
+          predicate: ({ queryKey, meta }) =>
+            queryKey[0] === resource || meta?.dependsOn === resource,
+        }),
       onSignOut: options.onSessionEnd,
     });
   }

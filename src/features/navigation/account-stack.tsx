@@ -42,6 +42,7 @@ export function AccountStack(): ReactElement {
           <Stack.Screen name="settings/brand-guidelines" />
           <Stack.Screen name="settings/reminder" />
           <Stack.Screen name="settings/channels" />
+          <Stack.Screen name="channels/callback" options={{ animation: 'none' }} />
           <Stack.Screen name="settings/subscription" />
           <Stack.Screen name="settings/passkeys" />
         </Stack.Protected>

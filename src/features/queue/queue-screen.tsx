@@ -1,8 +1,48 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { Chip } from '@/components/chip';
 import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
+import { LargeHeader } from '@/components/screen-header';
+import type { QueueFilter } from '@/features/posts/queue-queries';
+import { SCREEN_MARGIN, SPACING } from '@/theme/tokens';
+
+import { QueueList } from './queue-list';
+
+const FILTERS: QueueFilter[] = ['all', 'drafts', 'scheduled', 'posted', 'failed'];
 
 export function QueueScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="QueueScreen" />}>{null}</Screen>;
+  const { t } = useTranslation('queue');
+  const params = useLocalSearchParams<{ filter?: string }>();
+  const selectedFilter = FILTERS.find((filter) => filter === params.filter) ?? 'all';
+
+  return (
+    <Screen inTab scrollable={false} header={<LargeHeader title={t('title')} />}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t('filterLabel')}
+        showsHorizontalScrollIndicator={false}
+        style={styles.filterBar}
+        contentContainerStyle={styles.filters}>
+        {FILTERS.map((filter) => (
+          <Chip
+            key={filter}
+            role="radio"
+            label={t(`filters.${filter}`)}
+            selected={filter === selectedFilter}
+            onPress={() => router.setParams({ filter })}
+          />
+        ))}
+      </ScrollView>
+      <QueueList key={selectedFilter} filter={selectedFilter} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  filterBar: { flexGrow: 0, flexShrink: 0 },
+  filters: { gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+});

@@ -1,3 +1,5 @@
+import { usePostCounts } from '@/api/use-post-counts';
+
 export function useFailedPostCount(): number {
-  return 0;
+  return usePostCounts()?.failedCount ?? 0;
 }
