@@ -1,6 +1,7 @@
 import { expect, setDevSettings, test } from './support/fixtures';
 
 const BUY_LABEL = 'Buy for $99.99 a year';
+const RECORDING_DURATION_MS = 4000;
 
 test('acceptance 2: the Feed shows the Paywall and loads no prompts until a plan is bought', async ({
   page,
@@ -47,4 +48,20 @@ test('the plans and Buy fit a 320×568 screen', async ({ page, signIn }) => {
 
   await expect(page.getByRole('button', { name: BUY_LABEL })).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('radio', { name: /^Monthly/ })).toBeInViewport({ ratio: 1 });
+});
+
+test('a take that is being recorded when the plan ends is kept', async ({ page, signIn }) => {
+  const { api } = await signIn();
+  await page.goto('/record');
+  await page.getByRole('button', { name: 'Start recording' }).click();
+  await expect(page.getByRole('button', { name: 'Retake' })).toBeVisible();
+
+  await api.post('/dev/stores/events', { data: { event: 'expire' } });
+  await page.waitForTimeout(RECORDING_DURATION_MS);
+  await page.getByRole('button', { name: 'Stop recording' }).click();
+  await page.waitForURL(/\/takes\//);
+  await page.getByRole('button', { name: BUY_LABEL }).click();
+
+  await expect(page.getByRole('heading', { name: 'Review' })).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Auto-edit' })).toBeEnabled();
 });
