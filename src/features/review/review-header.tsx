@@ -10,6 +10,7 @@ import { IconButton } from '@/components/icon-button';
 import { ScreenHeader } from '@/components/screen-header';
 import { useShowToast } from '@/components/toast';
 import { ShareSheet } from '@/features/export/share-sheet';
+import { useRemoveTake } from '@/features/posts/post-mutations';
 import type { LocalTake } from '@/features/takes/take-record';
 import { useTakeStore } from '@/features/takes/use-takes';
 
@@ -24,6 +25,7 @@ export function ReviewHeader({
 }): ReactElement {
   const { t } = useTranslation('review');
   const store = useTakeStore();
+  const removeTake = useRemoveTake();
   const showToast = useShowToast();
   const [sheet, setSheet] = useState<'discard' | 'share' | null>(null);
   const closeSheet = () => setSheet(null);
@@ -44,7 +46,7 @@ export function ReviewHeader({
     closeSheet();
     if (router.canDismiss()) router.dismissAll();
     else router.replace('/');
-    await store.deleteTake(take.id);
+    await removeTake(take.id);
     showToast({ message: t('discard.done'), icon: Trash2 });
   }
 

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { EditGuard } from '@/features/posts/edit-guard';
 import { useFileUri } from '@/features/takes/use-file-uri';
 import { useAreTakesLoaded, useLocalTake } from '@/features/takes/use-takes';
 
@@ -16,5 +17,10 @@ export function ReviewScreen(): ReactElement {
 
   if (areTakesLoaded && !take) return <RemoteTake id={id} />;
   if (!take || !uri) return <ReviewSkeleton />;
-  return <TakeEditor key={id} take={take} uri={uri} />;
+  return (
+    <>
+      <TakeEditor key={id} take={take} uri={uri} />
+      <EditGuard takeId={id} />
+    </>
+  );
 }
