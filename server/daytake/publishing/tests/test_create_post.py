@@ -6,7 +6,10 @@ from django.utils import timezone
 
 from daytake.publishing.models import Post
 from daytake.publishing.tests.factories import PostFactory
+from daytake.publishing.tests.pipeline import list_history, run_until_idle
 from daytake.takes.tests.factories import TakeFactory
+from daytake.takes.tests.media_files import create_video
+from daytake.takes.tests.upload_steps import upload_file
 
 
 @pytest.fixture
@@ -45,6 +48,19 @@ def test_post_is_scheduled_only_once_uploaded(
     response = api_client.post("/posts", body)
 
     assert (response.status_code, response.json()["status"]) == (201, expected_status)
+
+
+def test_uploaded_and_rendered_take_is_accepted_by_instagram(
+    body, take, api_client, meta, clock, tmp_path, django_capture_on_commit_callbacks
+):
+    api_client.post("/posts", body)
+    with django_capture_on_commit_callbacks(execute=True):
+        upload_file(api_client, take, create_video(tmp_path / "take.mp4").read_bytes())
+    clock.move_to(body["scheduledAt"])
+
+    run_until_idle(clock)
+
+    assert list_history(Post.objects.get()) == ["draft", "scheduled", "posting", "posted"]
 
 
 def test_acceptance_11_five_minutes_ahead_is_refused(body, api_client):

@@ -131,6 +131,17 @@ def test_retry_after_reconnecting_finds_the_reel(due_post, clock, meta, api_clie
     assert_posted_once(due_post)
 
 
+def test_retry_after_switching_accounts_posts_to_the_new_one(due_post, clock, api_client):
+    inject_outcome(Outcome.PUBLISH_FAILED)
+    run_until_idle(clock)
+    seed_channel(user=due_post.user, handle="second.account")
+
+    api_client.post(f"/posts/{due_post.id}/retry")
+    run_until_idle(clock)
+
+    assert [reel.account.username for reel in list_reels()] == ["second.account"]
+
+
 @pytest.mark.parametrize(
     "handler",
     [respond_with_error(2), respond_with_error(-1, 2207032), lambda _: httpx.Response(504)],
