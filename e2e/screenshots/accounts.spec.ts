@@ -12,6 +12,9 @@ test('sign-in and onboarding', async ({ page }) => {
   const code = await requestCode(page, `mara-${randomUUID().slice(0, 4)}@example.com`);
   await page.getByLabel('6-digit code').fill(code.slice(0, 3));
   await captureScreen(page, 'sign-in-code');
+  await page.getByLabel('6-digit code').fill(code === '000000' ? '111111' : '000000');
+  await expect(page.getByText('That code is wrong or has expired.')).toBeVisible();
+  await captureScreen(page, 'sign-in-code-wrong');
   await page.getByLabel('6-digit code').fill(code);
   await expect(page.getByRole('button', { name: 'Not now' })).toBeVisible();
   await captureScreen(page, 'passkey-offer');
@@ -75,4 +78,36 @@ test('settings', async ({ page, signIn }) => {
   await goBack();
   await page.getByRole('button', { name: 'Sign out' }).click();
   await captureScreen(page, 'sign-out');
+});
+
+test('settings after travel and offline', async ({ page, context, signIn }) => {
+  await signIn({ timezone: 'Europe/Berlin' });
+  await page.goto('/settings');
+  await expect(page.getByRole('button', { name: 'Topics, 3' })).toBeVisible();
+  await expect(page.getByText('Switch Daytake to New York time?')).toBeHidden();
+  await context.setOffline(true);
+  await captureScreen(page, 'settings-offline');
+
+  await page.getByRole('button', { name: 'Topics, 3' }).click();
+  await page.getByLabel('Add topic').fill('Pensions');
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await page.getByLabel('Add topic').fill(' pensions ');
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await expect(page.getByText('“Pensions” is already one of your topics.')).toBeVisible();
+  await captureScreen(page, 'settings-topics-offline');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('Leave without saving?')).toBeVisible();
+  await captureScreen(page, 'unsaved-changes');
+});
+
+test('recovery after a rendering error', async ({ page, signIn, consoleProblems }) => {
+  await signIn();
+  await page.route('**/profile', (route) =>
+    route.fulfill({ json: { profile: { displayName: 7, timezone: 'UTC' } } }),
+  );
+  await page.goto('/settings');
+  await expect(page.getByText('Daytake ran into a problem.')).toBeVisible();
+  await captureScreen(page, 'recovery');
+  // The error was caused on purpose.
+  consoleProblems.length = 0;
 });

@@ -37,6 +37,13 @@ export async function cancelLocalDeletion(userId: string): Promise<void> {
     await AsyncStorage.removeItem(DELETED_USER_ID_KEY);
 }
 
+/** Forgets a recorded deletion if the server shows that the account still exists. */
+export async function cancelFailedDeletion(transport: Transport, { userId, token }: Session): Promise<void> {
+  if ((await AsyncStorage.getItem(DELETED_USER_ID_KEY)) !== userId) return;
+  await createHttpClient(transport, { token }).get('/profile');
+  await cancelLocalDeletion(userId);
+}
+
 /** Call it while signed out. Resolves to true if there was a deleted account to remove. */
 export async function removeDeletedAccountData(fileStore: FileStore): Promise<boolean> {
   const userId = await AsyncStorage.getItem(DELETED_USER_ID_KEY);

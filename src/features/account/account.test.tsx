@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
 import { getAccountDirectory } from '@/features/session/account-directory';
+import { SESSION_KEY } from '@/features/session/session-storage';
 import { createRoute, FakeError } from '@dev/fake-server/fake-route';
 import { FAKE_SESSION } from '@dev/fake-server/fake-state';
 import { createTestDevice, type TestDevice } from '@test/create-test-device';
@@ -97,6 +98,19 @@ describe('deleting the account', () => {
     expect(screen.getByText(/We can’t reach Daytake/)).toBeOnTheScreen();
     await pressButton('Back');
     await signOut();
+
+    expect(await device.services.fileStore.readText(OWN_FILE)).toBe('own');
+  });
+
+  test('keeps the drafts if it fails and the session is lost later', async () => {
+    failRoute('DELETE', '/account', 0);
+    const firstLaunch = await renderApp(device, '/settings');
+    await deleteAccount();
+    firstLaunch.unmount();
+    (await renderApp(device)).unmount();
+
+    await device.services.secureStore.removeItem(SESSION_KEY);
+    await renderApp(device);
 
     expect(await device.services.fileStore.readText(OWN_FILE)).toBe('own');
   });

@@ -6,7 +6,7 @@ import { useShowToast } from '@/components/toast';
 import { useSessionState } from '@/features/session/session-provider';
 import { useServices } from '@/services/services';
 
-import { removeDeletedAccountData } from './account-deletion';
+import { cancelFailedDeletion, removeDeletedAccountData } from './account-deletion';
 import { revokeQueuedTokens } from './token-revocation';
 
 /** Finishes a sign-out or a deletion. It is mounted for the app's lifetime. */
@@ -15,12 +15,18 @@ export function SignedOutCleanup(): null {
   const { crashReporter, fileStore, secureStore, transport } = useServices();
   const showToast = useShowToast();
   const isOnline = useIsOnline();
-  const isSignedOut = useSessionState().session === null;
+  const { session } = useSessionState();
+  const isSignedOut = session === null;
 
   useEffect(() => {
     // A token that fails stays queued for the next connection or launch.
     if (isOnline) revokeQueuedTokens(secureStore, transport).catch(() => undefined);
   }, [isOnline, isSignedOut, secureStore, transport]);
+
+  useEffect(() => {
+    // Without an answer, the deletion stays recorded until the next connection or launch.
+    if (isOnline && session) cancelFailedDeletion(transport, session).catch(() => undefined);
+  }, [isOnline, session, transport]);
 
   useEffect(() => {
     if (!isSignedOut) return;
