@@ -14,6 +14,9 @@ import { ForcedDarkContext, useColors } from '@/theme/use-colors';
 
 import { Text } from './text';
 
+/** Clears the tallest status bar. The library reads it once, so it is not the live inset. */
+const TOP_INSET = 68;
+
 interface SheetProps {
   isOpen: boolean;
   /** Called when the user closes the sheet by a drag, the backdrop or Android's Back. */
@@ -57,7 +60,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactEl
       ref={modalRef}
       accessible={false}
       stackBehavior="push"
-      topInset={insets.top + SPACING.xl}
+      topInset={TOP_INSET}
       onDismiss={handleDismiss}
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: colors.sheet, borderRadius: RADIUS.sheet }}
