@@ -24,7 +24,10 @@ export interface Speech {
 
 /** Returns the cuts inside `gap`, a range of the recording without a word that must be kept. */
 export function findGapCuts(gap: Range, { words, silences, durationMs }: Speech): Cut[] {
-  const fillers = words.filter((word) => word.filler);
+  // A filler that overlaps a retained word cannot be cut whole, so it stays.
+  const fillers = words.filter(
+    (word) => word.filler && word.startMs >= gap.startMs && word.endMs <= gap.endMs,
+  );
   const spans = clipRanges<Span>([...fillers, ...silences], gap);
   spans.sort((first, second) => first.startMs - second.startMs);
   return groupSpans(spans).flatMap((group) => createCut(group, durationMs) ?? []);

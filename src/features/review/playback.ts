@@ -27,6 +27,7 @@ export class Playback implements PlaybackClock {
   private isPlaying = false;
   /** Players seek asynchronously, and report their old position meanwhile. */
   private isSeeking = false;
+  private seekTargetMs = 0;
   private lastProgressAtMs = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -118,8 +119,9 @@ export class Playback implements PlaybackClock {
     if (hasStalled && !this.player.playing) return this.pause();
 
     const playerTimeMs = this.player.currentTime * 1000;
-    const progressMs = playerTimeMs - this.timeMs;
-    if (progressMs > 0 && (!this.isSeeking || progressMs < SEEK_WINDOW_MS || hasStalled)) {
+    const offsetMs = playerTimeMs - this.seekTargetMs;
+    const isStale = offsetMs <= 0 || (this.isSeeking && offsetMs > SEEK_WINDOW_MS && !hasStalled);
+    if (!isStale && playerTimeMs !== this.timeMs) {
       this.isSeeking = false;
       this.timeMs = playerTimeMs;
       this.lastProgressAtMs = Date.now();
@@ -144,6 +146,7 @@ export class Playback implements PlaybackClock {
 
   private movePlayer(timeMs: number): void {
     this.timeMs = timeMs;
+    this.seekTargetMs = timeMs;
     this.isSeeking = true;
     this.lastProgressAtMs = Date.now();
     this.player.currentTime = timeMs / 1000;
