@@ -38,7 +38,10 @@ export async function cancelLocalDeletion(userId: string): Promise<void> {
 }
 
 /** Forgets a recorded deletion if the server shows that the account still exists. */
-export async function cancelFailedDeletion(transport: Transport, { userId, token }: Session): Promise<void> {
+export async function cancelFailedDeletion(
+  transport: Transport,
+  { userId, token }: Session,
+): Promise<void> {
   if ((await AsyncStorage.getItem(DELETED_USER_ID_KEY)) !== userId) return;
   await createHttpClient(transport, { token }).get('/profile');
   await cancelLocalDeletion(userId);

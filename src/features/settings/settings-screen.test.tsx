@@ -9,7 +9,7 @@ test.each([
   ['Experience', '/settings/experience'],
   [/^Brand guidelines/, '/settings/brand-guidelines'],
   ['Daily reminder, Off', '/settings/reminder'],
-  [/^Channels/, '/settings/channels'],
+  [/^Channels, @/, '/settings/channels'],
   [/^Subscription, /, '/settings/subscription'],
   ['Passkeys', '/settings/passkeys'],
 ])('the row %s opens %s', async (name, expectedPath) => {

@@ -24,6 +24,7 @@ import { Text } from '@/components/text';
 import { usePasskeys } from '@/features/account/passkey-queries';
 import { SignOutSheet } from '@/features/account/sign-out-sheet';
 import { useBrandGuidelinesSummary } from '@/features/brand-check/guidelines-queries';
+import { useChannelSummary } from '@/features/channels/channel-queries';
 import { TimezoneOffer } from '@/features/profile/timezone-offer';
 import { useTopics } from '@/features/profile/topic-queries';
 import { useReminderSummary } from '@/features/reminder/use-reminder-summary';
@@ -103,6 +104,7 @@ function CoachRows(): ReactElement {
 
 function AccountRows(): ReactElement {
   const { t } = useTranslation('settings');
+  const channelSummary = useChannelSummary();
   const subscriptionSummary = useSubscriptionSummary();
   const passkeyCount = usePasskeys().data?.length;
 
@@ -111,6 +113,7 @@ function AccountRows(): ReactElement {
       <ListRow
         icon={Share2}
         label={t('channels')}
+        value={channelSummary}
         onPress={() => router.push('/settings/channels')}
       />
       <ListRow

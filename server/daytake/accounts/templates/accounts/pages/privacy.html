@@ -9,7 +9,7 @@
   <li><strong>Account:</strong> your email address, your signed-in devices and the public part of your passkeys. Your IP address is kept briefly to limit abuse.</li>
   <li><strong>Profile:</strong> your name, niche, topics, experience, brand guidelines, time zone and reminder time.</li>
   <li><strong>Activity:</strong> which prompts you see, save, dismiss and record, so that your prompts improve.</li>
-  <li><strong>Takes:</strong> transcripts and edits. A take’s audio is sent to be transcribed and is then deleted. Its video stays on your phone until you schedule it.</li>
+  <li><strong>Takes:</strong> transcripts and edits. A take’s audio is sent to be transcribed and is then deleted. Its video stays on your phone until you schedule, save or share it.</li>
   <li><strong>Instagram:</strong> your handle, an encrypted access token and your posts’ status. We read comments on your posts to find questions, without the commenters’ names.</li>
   <li><strong>Subscription:</strong> your plan, its expiry and the store’s purchase identifier. We never see your payment details.</li>
 </ul>
