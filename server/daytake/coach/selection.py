@@ -5,7 +5,7 @@ from collections.abc import Sequence
 
 from daytake.coach.drafts import PromptDraft
 from daytake.coach.duplicates import QuestionIndex
-from daytake.coach.ranking.ordering import Candidate, rank_candidates
+from daytake.coach.ranking.ordering import Candidate, calculate_age_days, rank_candidates
 from daytake.coach.ranking.preferences import Preferences
 
 
@@ -19,7 +19,13 @@ def select_drafts(
 ) -> list[PromptDraft]:
     """Return up to `limit` of the best drafts that `index` lacks, and add them to it."""
     candidates = [
-        Candidate(draft, draft.topic_label, draft.category, draft.ask_count)
+        Candidate(
+            draft,
+            draft.topic_label,
+            draft.category,
+            draft.ask_count,
+            age_days=calculate_age_days(draft.asked_at),
+        )
         for draft in drafts
         if not index.has_duplicate(draft.question)
     ]

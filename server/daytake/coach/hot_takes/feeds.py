@@ -18,7 +18,7 @@ from daytake.coach.text import (
     stem_word,
 )
 
-MAX_ENTRY_AGE = timedelta(hours=72)
+MAX_ENTRY_AGE = timedelta(hours=48)
 MAX_CLOCK_SKEW = timedelta(hours=1)
 MIN_TITLE_WORD_COUNT = 4
 # One invitation for every headline, so that the same story is recognised as a duplicate.

@@ -5,6 +5,7 @@ import random
 from collections import Counter
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
 from typing import Generic, TypeVar
 
 from daytake.coach.categories import CATEGORY_NAMES
@@ -14,6 +15,7 @@ from daytake.coach.ranking.preferences import Estimate, Preferences
 CATEGORY_BONUSES = {"comment": 0.6, "discussion": 0.4, "experience": 0.5, "headline": 0.1}
 REPEATED_ASK_BONUS = 0.3
 IMPRESSION_PENALTY = 1.5
+DAILY_AGE_PENALTY = 0.3
 REPEATED_TOPIC_PENALTY = 0.2
 REPEATED_CATEGORY_PENALTY = 0.35
 # Repetition counts within this many preceding prompts, about two screens.
@@ -33,6 +35,8 @@ class Candidate(Generic[Item]):
     category: str
     ask_count: int = 0
     impression_count: int = 0
+    # Days since a Hot Take was asked.
+    age_days: float = 0
 
 
 @dataclass(frozen=True)
@@ -71,6 +75,10 @@ def rank_candidates(
         yield RankedItem(best.item, _explain_pick(best, preferences, is_exploring=is_exploring))
 
 
+def calculate_age_days(asked_at: datetime | None) -> float:
+    return (datetime.now(UTC) - asked_at) / timedelta(days=1) if asked_at else 0
+
+
 def _calculate_score(
     candidate: Candidate[Item], preferences: Preferences, random_source: random.Random
 ) -> float:
@@ -84,6 +92,7 @@ def _calculate_score(
         + CATEGORY_BONUSES.get(candidate.category, 0)
         + REPEATED_ASK_BONUS * math.log(max(candidate.ask_count, 1))
         - IMPRESSION_PENALTY * math.sqrt(candidate.impression_count)
+        - DAILY_AGE_PENALTY * candidate.age_days
     )
 
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from django.db.models import Count, Max, Min, Q
 
 from daytake.coach.models import Activity, Prompt
-from daytake.coach.ranking.ordering import Candidate, rank_candidates
+from daytake.coach.ranking.ordering import Candidate, calculate_age_days, rank_candidates
 from daytake.coach.ranking.preferences import Outcome, Preferences, Result, learn_preferences
 from daytake.coach.selectors import list_feed_prompts
 
@@ -73,6 +73,7 @@ def rank_feed(*, user_id: UUID, preferences: Preferences, random_source: random.
             prompt.category,
             prompt.ask_count,
             impression_counts.get(prompt.id, 0),
+            calculate_age_days(prompt.asked_at),
         )
         for prompt in prompts
     ]

@@ -51,7 +51,7 @@ def test_irrelevant_entry_is_left_out(title):
     assert create_drafts(create_rss(title)) == []
 
 
-@pytest.mark.parametrize("age", [timedelta(hours=73), timedelta(days=-2)])
+@pytest.mark.parametrize("age", [timedelta(hours=49), timedelta(days=-2)])
 def test_entry_that_is_not_recent_is_left_out(age):
     assert create_drafts(create_rss("How do I budget on tips?", age=age)) == []
 

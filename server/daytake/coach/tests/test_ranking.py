@@ -76,3 +76,12 @@ def test_prompt_that_was_passed_over_sinks():
     ]
 
     assert [ranked.item for ranked in rank(candidates, [])] == ["unseen", "seen"]
+
+
+def test_fresh_question_outranks_an_old_one():
+    candidates = [
+        Candidate("old", "Taxes", "comment", age_days=6),
+        Candidate("fresh", "Taxes", "comment"),
+    ]
+
+    assert [ranked.item for ranked in rank(candidates, [])] == ["fresh", "old"]
