@@ -31,3 +31,18 @@ test('a card on screen is logged, and saving it survives a reload', async ({ pag
 
   await expect(page.getByRole('heading', { name: question })).toBeVisible();
 });
+
+test('Undo brings a dismissed card back', async ({ page, signIn }) => {
+  await signIn();
+  await page.goto('/');
+  const firstCard = page.getByRole('article').first();
+  const question = await firstCard.getByRole('heading').innerText();
+  await firstCard.getByRole('button', { name: 'Dismiss' }).click();
+  const card = page.getByRole('article', { name: question });
+  await expect(card).toBeHidden();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(card).toBeInViewport();
+  await expect(card.locator('..')).toHaveCSS('opacity', '1');
+});

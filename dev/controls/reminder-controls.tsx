@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { useDevSetting } from '../dev-settings';
+import { ControlButton, ControlGroup, SettingControl } from './control';
 import {
   notificationsAllowedSetting,
   pressReminder,
   scheduledReminderSetting,
 } from '../stand-ins/notifier';
-import { ControlButton, ControlGroup, SettingControl } from './control';
 
 export function ReminderControls(): ReactElement {
   const time = useDevSetting(scheduledReminderSetting);

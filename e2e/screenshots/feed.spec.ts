@@ -60,6 +60,17 @@ test('Feed while loading and after a failure', async ({ page, signIn }) => {
   await captureScreen(page, 'feed-error');
 });
 
+test('Feed without Hot Takes', async ({ page, signIn }) => {
+  await signIn();
+  await page.route(`${API_URL}/prompts?filter=hot`, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { results: [], nextCursor: null } }),
+  );
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Hot Takes' }).click();
+  await expect(page.getByText('Nothing timely right now')).toBeVisible();
+  await captureScreen(page, 'feed-no-hot-takes');
+});
+
 test('Feed with the longest text', async ({ page, signIn }) => {
   await signIn();
   const prompt = createFakeHotPrompt(1, 47, {

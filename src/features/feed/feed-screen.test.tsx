@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { Prompt } from '@/api/generated/types.gen';
 import { createFakeHotPrompt, createFakePrompt } from '@dev/fake-server/fake-prompts';
@@ -6,6 +7,7 @@ import { createRoute, FakeError } from '@dev/fake-server/fake-route';
 import { createCoachRoutes } from '@dev/fake-server/routes/coach-routes';
 import { createTestDevice, type TestDevice } from '@test/create-test-device';
 import { advanceTime, renderApp } from '@test/render-app';
+import { getRequestBodies } from '@test/user-actions';
 
 const LESSON_1 = 'What is lesson 1?';
 const LESSON_2 = 'What is lesson 2?';
@@ -32,12 +34,6 @@ async function press(name: string, role = 'button') {
 async function setOnline(device: TestDevice, isOnline: boolean) {
   act(() => device.server.setOnline(isOnline));
   await advanceTime(500);
-}
-
-function getBodies(device: TestDevice, method: string, pathPrefix: string) {
-  return device.server.requests
-    .filter((request) => request.method === method && request.path.startsWith(pathPrefix))
-    .map(({ body }) => body);
 }
 
 test('acceptance 3: pulling to refresh shows Hot and Slow prompts, with freshness', async () => {
@@ -113,7 +109,7 @@ test('Undo restores a dismissed prompt', async () => {
   await press('Undo');
 
   expect(screen.getByText(LESSON_1)).toBeOnTheScreen();
-  expect(getBodies(device, 'PATCH', '/prompts')).toEqual([
+  expect(getRequestBodies(device, 'PATCH', `/prompts/${createFakePrompt(1).id}`)).toEqual([
     { status: 'dismissed' },
     { status: 'new' },
   ]);
@@ -166,7 +162,26 @@ test('only a card that stays visible for a second is logged as shown', async () 
   fireEvent(list, 'viewableItemsChanged', { viewableItems: [{ index: 1 }], changed: [] });
   await advanceTime(1500);
 
-  expect(getBodies(device, 'POST', '/activities')).toEqual([
-    { activities: [expect.objectContaining({ kind: 'prompt_shown', refId: createFakePrompt(2).id })] },
+  expect(getRequestBodies(device, 'POST', '/activities')).toEqual([
+    {
+      activities: [
+        expect.objectContaining({ kind: 'prompt_shown', refId: createFakePrompt(2).id }),
+      ],
+    },
   ]);
+});
+
+test('a take recorded offline extends the streak and hides its prompt', async () => {
+  const device = createDevice([createFakePrompt(1)]);
+  await renderApp(device);
+  await setOnline(device, false);
+  await press('Record');
+  for (let second = 0; second < 8; second++) await advanceTime(1000);
+  await press('Stop recording');
+
+  act(() => router.dismissTo('/'));
+  await advanceTime(500);
+
+  expect(screen.getByText('6-day streak')).toBeOnTheScreen();
+  expect(screen.queryByText(LESSON_1)).toBeNull();
 });

@@ -70,7 +70,13 @@ export function PromptSource({ prompt }: { prompt: Prompt }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: SPACING.md,
+  },
   text: { flexShrink: 1 },
   details: {
     gap: SPACING.xs,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsOnline } from '@/api/connectivity';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { OfflineBanner } from '@/components/offline-banner';
@@ -11,7 +12,6 @@ import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { SPACING } from '@/theme/tokens';
 import { goBack } from '@/utils/go-back';
-import { useIsOnline } from '@/api/connectivity';
 import { useNow } from '@/utils/use-now';
 
 import { PromptList, PromptSkeletons } from './prompt-list';
