@@ -21,6 +21,8 @@ LEVEL_RANGE_DB = 40
 
 MIN_ENERGY = 1e-10
 MAX_GAIN = 100
+# Low enough for the creaky voice in which fillers are often spoken.
+MIN_VOICING = 0.3
 VOICING_WINDOW_LENGTH = 40 * SAMPLES_PER_MS
 PITCH_LAGS = slice(SAMPLE_RATE // 400, SAMPLE_RATE // 60)
 
@@ -42,13 +44,19 @@ class Signal:
         """Energy of the first difference, in which a soft "s" stands out from rumble."""
         return _measure_energy_db(np.diff(self.samples, prepend=self.samples[:1]))
 
-    def get_samples(self, span: Range) -> Samples:
+    def get_samples(self, span: Range | Word) -> Samples:
         return self.samples[span.start_ms * SAMPLES_PER_MS : span.end_ms * SAMPLES_PER_MS]
 
     def measure_speech_level_db(self, words: list[Word]) -> float:
         """Return the energy of a typical vowel in `words`, which must not be empty."""
         energies = np.concatenate([self.energy_db[get_frames(word)] for word in words])
         return float(np.percentile(energies, 75))
+
+    def measure_vowel_ms(self, span: Range | Word, min_energy_db: float) -> int:
+        """Return the time in `span` that is voiced and louder than `min_energy_db`."""
+        is_voiced = measure_voicing(self.get_samples(span)) > MIN_VOICING
+        is_loud = self.energy_db[get_frames(span)] > min_energy_db
+        return int(np.count_nonzero(is_voiced & is_loud)) * FRAME_MS
 
     def calculate_levels(self) -> list[int]:
         """Return waveform heights from 0 to 100, relative to the loudest 100 ms."""

@@ -23,6 +23,8 @@ def decode_file(path: Path) -> Samples:
 def _decode_audio(input_arguments: list[str]) -> Samples:
     # async and first_pts fill gaps in the timestamps, which keeps words in time with the video.
     resampler = f"aresample={SAMPLE_RATE}:async=1:first_pts=0"
-    output_arguments = ["-vn", "-af", resampler, "-ac", "1", "-f", "s16le", "-"]
+    # Rumble hides speech from the detector and pauses from the energy threshold.
+    filters = f"{resampler},highpass=f=120"
+    output_arguments = ["-vn", "-af", filters, "-ac", "1", "-f", "s16le", "-"]
     data = run_ffmpeg([*input_arguments, *output_arguments], timeout_sec=DECODE_TIMEOUT_SEC)
     return np.frombuffer(data, np.int16).astype(np.float32) / np.float32(32768)

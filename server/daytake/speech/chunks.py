@@ -10,10 +10,8 @@ from daytake.speech.acoustics import Samples, Signal
 from daytake.speech.detection import split_at_quiet_points
 from daytake.speech.transcript import Range, Word
 
-MAX_CHUNK_MS = 12_000
-PADDING_MS = 200
-# A pause this long ends a chunk.
-MAX_PAUSE_MS = 1_500
+MAX_CHUNK_MS = 13_000
+PADDING_MS = 450
 
 
 @dataclass(frozen=True)
@@ -47,9 +45,6 @@ def create_chunks(signal: Signal, speech_ranges: Iterable[Range]) -> Iterator[Ch
     """Yield each chunk as soon as `speech_ranges` has advanced past it."""
     spans: list[Range] = []
     for span in _create_spans(signal, speech_ranges):
-        if spans and span.start_ms - spans[-1].end_ms >= MAX_PAUSE_MS:
-            yield Chunk(spans)
-            spans = []
         spans.append(span)
         while sum(item.duration_ms for item in spans) > MAX_CHUNK_MS:
             split_index = _choose_split_index(spans)

@@ -11,11 +11,16 @@ from daytake.speech.acoustics import FRAME_MS, SAMPLE_RATE, Signal, get_frames, 
 from daytake.speech.transcript import Range
 
 MIN_SPEECH_MS = 150
+MAX_NOISE_MS = 1_000
+MIN_VOWEL_MS = 70
+MAX_LEVEL_DROP_DB = 26
 # Detection runs a section at a time, so that recognition starts before it ends.
 SECTION_MS = 20_000
 DETECTOR_OPTIONS = {
     "skip_transcription": "true",
     "return_audio_data": "false",
+    # The default of 0.5 misses whole sentences in a noisy room.
+    "vad_threshold": 0.25,
     "vad_window_duration": 0.096,
     "vad_look_behind_sample_count": 1536,
     # The default splits inside words after 10 s.
@@ -31,13 +36,14 @@ class SpeechDetector:
 
     def detect_speech(self, signal: Signal) -> Iterator[Range]:
         """Yield the ranges with speech, in order."""
-        normalized = Signal(normalize_peak(signal.samples, 0.5))
+        normalized = Signal(normalize_peak(signal.samples, 1.0))
+        min_energy_db = float(np.percentile(signal.energy_db, 99)) - MAX_LEVEL_DROP_DB
         for section in split_at_quiet_points(signal, Range(0, signal.duration_ms), SECTION_MS):
             samples = normalized.get_samples(section).tolist()
             for line in self._transcriber.transcribe_without_streaming(samples, SAMPLE_RATE).lines:
                 start_ms = section.start_ms + _round_to_frame(line.start_time)
                 end_ms = min(start_ms + _round_to_frame(line.duration), section.end_ms)
-                if end_ms - start_ms >= MIN_SPEECH_MS:
+                if _is_speech(signal, Range(start_ms, end_ms), min_energy_db):
                     yield Range(start_ms, end_ms)
 
 
@@ -54,6 +60,14 @@ def split_at_quiet_points(signal: Signal, span: Range, max_duration_ms: int) -> 
         yield Range(start_ms, end_ms)
         start_ms = end_ms
     yield Range(start_ms, span.end_ms)
+
+
+def _is_speech(signal: Signal, span: Range, min_energy_db: float) -> bool:
+    """Reject a short sound without an audible vowel: a click, a breath or a distant voice."""
+    if span.duration_ms < MIN_SPEECH_MS:
+        return False
+    is_long = span.duration_ms > MAX_NOISE_MS
+    return is_long or signal.measure_vowel_ms(span, min_energy_db) >= MIN_VOWEL_MS
 
 
 def _round_to_frame(seconds: float) -> int:

@@ -19,21 +19,23 @@ from daytake.speech.detection import MIN_SPEECH_MS, SpeechDetector
 from daytake.speech.fillers import flag_fillers
 from daytake.speech.moonshine import MoonshineModel
 from daytake.speech.silences import find_silences
+from daytake.speech.spelling import normalize_spelling
 from daytake.speech.transcript import Transcript, Word
 from daytake.speech.vocabulary import Vocabulary
 
-CHUNK_PEAK = 0.5
+CHUNK_PEAK = 0.4
 
 
 class SpeechEngine:
     def __init__(self, model_directory: Path, thread_count: int) -> None:
         self._thread_count = thread_count
+        # The speech detector's state is process-wide, so one recording runs at a time.
+        self._lock = threading.Lock()
         self._detector = SpeechDetector(model_directory)
         self._model = MoonshineModel(model_directory)
         self._language_model = NGramModel.readfile(get_model_path("en-us/en-us.lm.bin"))
         self._log_math = LogMath()
         self._aligner = Aligner()
-        self._aligner_lock = threading.Lock()
 
     def transcribe_audio(
         self, samples: Samples, expected_phrases: Iterable[str] = ()
@@ -42,28 +44,25 @@ class SpeechEngine:
         signal = Signal(samples)
         if signal.duration_ms < MIN_SPEECH_MS:
             return Transcript(words=[], silences=[], levels=[])
-        vocabulary = Vocabulary(expected_phrases, self._get_log_probability)
+        vocabulary = Vocabulary(expected_phrases, self.get_log_probability)
         pending_ranges, speech_ranges = tee(self._detector.detect_speech(signal))
-        with ThreadPoolExecutor(self._thread_count) as executor:
+        with self._lock, ThreadPoolExecutor(self._thread_count) as executor:
             words_by_chunk = executor.map(
                 lambda chunk: self._transcribe_chunk(signal, chunk, vocabulary),
                 create_chunks(signal, pending_ranges),
             )
             words = flag_fillers(signal, [word for words in words_by_chunk for word in words])
+        words = normalize_spelling(words, vocabulary.terms)
         silences = find_silences(signal, words, list(speech_ranges))
         return Transcript(words=words, silences=silences, levels=signal.calculate_levels())
 
     def _transcribe_chunk(self, signal: Signal, chunk: Chunk, vocabulary: Vocabulary) -> list[Word]:
         samples = normalize_peak(chunk.get_samples(signal), CHUNK_PEAK)
-        for hypothesis in search_beam(self._model, samples, vocabulary.score_text):
-            texts = [text for text in hypothesis.text.split() if any(map(str.isalnum, text))]
-            with self._aligner_lock:
-                words = self._aligner.align_words(samples, texts) if texts else []
-            if words:
-                return [chunk.map_to_signal(word) for word in words]
-        return []
+        text_scores = search_beam(self._model, samples, vocabulary)
+        words = self._aligner.align_best_text(samples, text_scores) if text_scores else []
+        return [chunk.map_to_signal(word) for word in words]
 
-    def _get_log_probability(self, word: str) -> float:
+    def get_log_probability(self, word: str) -> float:
         return float(self._log_math.log_to_ln(self._language_model.prob([word])))
 
 

@@ -2,14 +2,13 @@
 
 from dataclasses import replace
 
-import numpy as np
-
-from daytake.speech.acoustics import FRAME_MS, Signal, get_frames, measure_voicing
-from daytake.speech.transcript import Range, Word
+from daytake.speech.acoustics import Signal
+from daytake.speech.transcript import Word
 
 FILLERS = frozenset({"uh", "um", "uhh", "umm", "uhm", "er", "erm"})
-MIN_VOICING = 0.5
-MIN_VOICED_MS = 100
+# A shorter "uh" is often the article "a".
+MIN_DURATION_MS = 120
+MIN_VOWEL_MS = 70
 MAX_LEVEL_DROP_DB = 15
 
 
@@ -32,6 +31,5 @@ def flag_fillers(signal: Signal, words: list[Word]) -> list[Word]:
 
 
 def _has_vowel(signal: Signal, word: Word, speech_level_db: float) -> bool:
-    voicing = measure_voicing(signal.get_samples(Range(word.start_ms, word.end_ms)))
-    is_loud = signal.energy_db[get_frames(word)] > speech_level_db - MAX_LEVEL_DROP_DB
-    return np.count_nonzero((voicing > MIN_VOICING) & is_loud) * FRAME_MS >= MIN_VOICED_MS
+    vowel_ms = signal.measure_vowel_ms(word, speech_level_db - MAX_LEVEL_DROP_DB)
+    return word.end_ms - word.start_ms >= MIN_DURATION_MS and vowel_ms >= MIN_VOWEL_MS

@@ -23,6 +23,8 @@ class MoonshineModel:
         options = onnxruntime.SessionOptions()
         # Chunks run in parallel, which scales better than threads within an operator.
         options.intra_op_num_threads = 1
+        # Memory planning is wasted work when the shapes change on every step.
+        options.enable_mem_pattern = False
         self._encoder = onnxruntime.InferenceSession(directory / "encoder_model.ort", options)
         self._decoder = onnxruntime.InferenceSession(
             directory / "decoder_model_merged.ort", options
