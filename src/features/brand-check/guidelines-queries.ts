@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { BrandGuidelines, BrandGuidelinesRequest } from '@/api/generated/types.gen';
 import { useApi, useWriteQueue } from '@/api/use-api';
+import { useIsEntitled } from '@/features/subscription/subscription-provider';
 
 export const GUIDELINES_PATH = '/brand-guidelines';
 export const GUIDELINES_QUERY_KEY = ['brand-guidelines'];
@@ -12,6 +13,7 @@ export function useGuidelinesQuery(): UseQueryResult<BrandGuidelines> {
   return useQuery({
     queryKey: GUIDELINES_QUERY_KEY,
     queryFn: async () => (await api.get<BrandGuidelines>(GUIDELINES_PATH)).data,
+    enabled: useIsEntitled(),
   });
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createRoute, FakeError } from '@dev/fake-server/fake-route';
 import { createTestDevice } from '@test/create-test-device';
@@ -24,12 +24,12 @@ test('a starter rule is appended on its own line and no longer offered', async (
 
 test('an edit made offline is sent on reconnect', async () => {
   const device = await openEditor();
-  device.server.setOnline(false);
+  act(() => device.server.setOnline(false));
   await typeText(FIELD_LABEL, ' No swearing.\r\nSmile.\0');
   await pressButton('Save');
   expect(screen.getByText('Waiting for connection')).toBeOnTheScreen();
 
-  device.server.setOnline(true);
+  act(() => device.server.setOnline(true));
   await advanceTime(1000);
 
   expect(getRequestBodies(device, 'PUT', '/brand-guidelines')).toEqual([
