@@ -3,6 +3,8 @@
 import random
 from collections.abc import Sequence
 
+from daytake.coach.slow_burns.topic_phrase import create_topic_phrase
+
 # The wordings in one group ask the same question.
 QUESTION_GROUPS = (
     (
@@ -52,7 +54,8 @@ def generate_comment_texts(*, topic_labels: Sequence[str], seed: int | str) -> l
     random_source = random.Random(seed)
     comments = random_source.sample(OTHER_COMMENTS, 7)
     for group in random_source.sample(QUESTION_GROUPS, 3):
-        topic = random_source.choice(topic_labels or ["this"]).lower()
+        label = random_source.choice(topic_labels or ["this"])
+        topic = create_topic_phrase(label, niche=label)
         comments += [wording.format(topic=topic) for wording in group]
     random_source.shuffle(comments)
     return comments

@@ -122,4 +122,5 @@ def _read_feed(url: str) -> CachedFeed:
 
 
 def _get_cache_key(url: str) -> str:
-    return f"coach:feed:{hashlib.sha256(url.encode()).hexdigest()}"
+    # "Budgeting" and "budgeting" are one search.
+    return f"coach:feed:{hashlib.sha256(url.lower().encode()).hexdigest()}"

@@ -37,7 +37,7 @@ EXCLUDED_TITLE_PATTERN = re.compile(
 def expand_feed_urls(
     url_templates: Sequence[str], *, topic_labels: Sequence[str], niche: str
 ) -> list[str]:
-    """Return each URL once. Labels that differ only in case share a URL and its cache entry."""
+    """Fill each template with each topic, and return each resulting URL once."""
     urls = (
         template.replace("{topic}", _encode(label)).replace("{niche}", _encode(niche))
         for label in topic_labels
@@ -112,4 +112,4 @@ def _create_draft(title: str, entry: FeedEntry, topic_label: str, now: datetime)
 
 def _encode(label: str) -> str:
     # An encoded full stop keeps a label such as ".." from acting as a path segment.
-    return quote(clean_text(label).lower(), safe="").replace(".", "%2E")
+    return quote(clean_text(label), safe="").replace(".", "%2E")

@@ -40,6 +40,13 @@ def test_feed_is_fetched_once_an_hour(feed_route, shift_time):
     assert feed_route.call_count == 1
 
 
+def test_topics_that_differ_in_case_share_one_fetch(feed_route):
+    load_titles(URL)
+    load_titles(URL.replace("budgeting", "Budgeting"))
+
+    assert feed_route.call_count == 1
+
+
 def test_unchanged_feed_keeps_its_entries(feed_route, shift_time):
     validators = {"ETag": '"v1"', "Last-Modified": "Sun, 10 Jan 2027 09:00:00 GMT"}
     feed_route.respond(content=create_rss(TITLE), headers=validators)

@@ -83,4 +83,4 @@ def test_body_that_names_a_file_is_not_opened(tmp_path):
 def test_topic_is_encoded_in_the_url():
     urls = expand_feed_urls(["https://a.test/{topic}"], topic_labels=["R&D/../?x"], niche="")
 
-    assert urls == ["https://a.test/r%26d%2F%2E%2E%2F%3Fx"]
+    assert urls == ["https://a.test/R%26D%2F%2E%2E%2F%3Fx"]

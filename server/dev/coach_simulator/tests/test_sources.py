@@ -10,7 +10,7 @@ from dev.coach_simulator.comments import generate_comment_texts
 
 @pytest.mark.parametrize("label", ["Budgeting", "Japan", "Paying off debt", "How to knit"])
 def test_forum_has_recent_questions_on_any_topic(client, label):
-    response = client.get("/dev/coach/feeds/forum", {"q": label.lower()})
+    response = client.get("/dev/coach/feeds/forum", {"q": label})
 
     entries = parse_feed(response.content, content_type=response["Content-Type"], host="")
 
