@@ -1,3 +1,4 @@
+import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/capture-screen';
 import { expect, setDevSettings, test } from '../support/fixtures';
 import { answerConsent, openConsentPage } from '../support/instagram-steps';
@@ -64,6 +65,19 @@ test('Schedule', async ({ page, signIn }) => {
   await page.getByRole('radio', { name: 'Drafts' }).click();
   await expect(page.getByText('Waiting for connection').first()).toBeVisible({ timeout: 90_000 });
   await captureScreen(page, 'queue-offline');
+});
+
+test('the Queue while loading and after an error', async ({ page, signIn }) => {
+  await signIn();
+  await page.route(`${API_URL}/queue`, () => undefined);
+  await page.goto('/queue');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'queue-loading');
+
+  await page.route(`${API_URL}/queue`, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'queue-error');
 });
 
 test('a new account', async ({ page, signIn }) => {

@@ -1,6 +1,5 @@
 import type { CreatePostRequest, Post, QueueItem } from '@/api/generated/types.gen';
 import type { RejectedWrite } from '@/api/write-queue';
-import { getOutputDurationMs } from '@/features/takes/take-cuts';
 import type { LocalTake } from '@/features/takes/take-record';
 
 import { parseQueueChange, type QueueChange } from './queue-changes';
@@ -9,7 +8,6 @@ export type QueueSection = QueueItem['section'];
 
 /** A take with its current post, as the server and this phone know it together. */
 export interface QueueEntry extends Omit<QueueItem, 'durationSec' | 'mediaStatus' | 'mediaError'> {
-  durationMs: number;
   /** True if the recording is on this phone. */
   isLocal: boolean;
   /** True if the server has a video that it can post. */
@@ -22,7 +20,7 @@ export interface QueueEntry extends Omit<QueueItem, 'durationSec' | 'mediaStatus
 
 export interface QueueSources {
   items: QueueItem[];
-  /** When `items` were fetched, or 0 if they never were. */
+  /** A local take recorded after this time cannot be among `items`. */
   fetchedAtMs: number;
   localTakes: LocalTake[];
   /** Changes that `items` predate, oldest first. */
@@ -33,7 +31,7 @@ export interface QueueSources {
 /** Returns the server's items, preceded by the local takes that the server cannot have listed. */
 export function mergeQueue(sources: QueueSources): QueueEntry[] {
   const { items, fetchedAtMs, localTakes, changes, rejectedWrites } = sources;
-  const localTakesById = new Map(localTakes.map((take) => [take.id, take]));
+  const localIds = new Set(localTakes.map((take) => take.id));
   // A take that changes section between two requests can appear on both pages.
   const itemsById = new Map(items.map((item) => [item.takeId, item]));
   const rejectedChanges = rejectedWrites.flatMap(({ write }) => parseQueueChange(write) ?? []);
@@ -47,21 +45,25 @@ export function mergeQueue(sources: QueueSources): QueueEntry[] {
       !itemsById.has(id) && (unsentIds.includes(id) || Date.parse(createdAt) > fetchedAtMs),
   );
   return [...newTakes.map(createLocalItem), ...itemsById.values()].flatMap(
-    (item) => createEntry(item, localTakesById.get(item.takeId), sources) ?? [],
+    (item) => createEntry(item, localIds.has(item.takeId), sources) ?? [],
   );
 }
 
 /** Returns null if the take is being deleted. */
 export function createEntry(
   item: QueueItem,
-  localTake: LocalTake | undefined,
+  isLocal: boolean,
   { changes, rejectedWrites }: Pick<QueueSources, 'changes' | 'rejectedWrites'>,
 ): QueueEntry | null {
-  const { takeId, section, question, createdAt, coverUrl, post, durationSec, mediaStatus } = item;
+  const { takeId, section, question, createdAt, coverUrl, post, mediaStatus } = item;
   let entry: QueueEntry = {
-    ...{ takeId, section, question, createdAt, coverUrl, post },
-    durationMs: localTake ? getOutputDurationMs(localTake) : durationSec * 1000,
-    isLocal: localTake !== undefined,
+    takeId,
+    section,
+    question,
+    createdAt,
+    coverUrl,
+    post,
+    isLocal,
     isUploaded: mediaStatus === 'rendering' || mediaStatus === 'rendered',
     pendingChange: null,
     rejection: rejectedWrites.filter((rejected) => isRejectionOf(rejected, item)).at(-1) ?? null,
@@ -89,7 +91,10 @@ export function createLocalItem({ id, question, createdAt, durationMs }: LocalTa
   };
 }
 
-function isChangeOf(change: QueueChange, { takeId, post }: Pick<QueueItem, 'takeId' | 'post'>) {
+function isChangeOf(
+  change: QueueChange,
+  { takeId, post }: Pick<QueueItem, 'takeId' | 'post'>,
+): boolean {
   return 'takeId' in change ? change.takeId === takeId : change.postId === post?.id;
 }
 

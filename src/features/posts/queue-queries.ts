@@ -30,20 +30,25 @@ interface Queue {
   query: UseInfiniteQueryResult<QueueItem[]>;
 }
 
-/** Until a filter's own first page has loaded, its entries come from the unfiltered pages. */
+/** A filter uses the unfiltered pages until its own have loaded, and offline if they are newer. */
 export function useQueue(filter: QueueFilter): Queue {
   const query = useQueuePages(filter);
   const unfilteredQuery = useQueuePages('all');
-  const { data: items = [], dataUpdatedAt: fetchedAtMs } = query.data ? query : unfilteredQuery;
+  const isOutdated = query.isPaused && query.dataUpdatedAt < unfilteredQuery.dataUpdatedAt;
+  const { data: items, dataUpdatedAt } = query.data && !isOutdated ? query : unfilteredQuery;
   const localTakes = useLocalTakes();
-  const changes = useQueueChanges(fetchedAtMs);
+  const changes = useQueueChanges(dataUpdatedAt);
   const rejectedWrites = useRejectedWrites();
 
-  // Before the first response, a local take could be in any section.
-  const isAwaitingFirstResponse = fetchedAtMs === 0 && query.isFetching;
-  const entries = isAwaitingFirstResponse
-    ? []
-    : mergeQueue({ items, fetchedAtMs, localTakes, changes, rejectedWrites });
+  // While the first response is on its way, only an unsent take is known to be a draft.
+  const fetchedAtMs = !items && query.isFetching ? Infinity : dataUpdatedAt;
+  const entries = mergeQueue({
+    items: items ?? [],
+    fetchedAtMs,
+    localTakes,
+    changes,
+    rejectedWrites,
+  });
   return {
     entries: entries.filter(({ section }) => filter === 'all' || section === filter),
     query,
@@ -80,7 +85,7 @@ export function useQueueEntry(takeId: string): QueueEntryState {
 
   const item = serverItem ?? (localTake && createLocalItem(localTake));
   return {
-    entry: item ? createEntry(item, localTake, { changes, rejectedWrites }) : null,
+    entry: item ? createEntry(item, localTake !== undefined, { changes, rejectedWrites }) : null,
     isLoading: serverItem === undefined && query.isLoading,
     query,
   };

@@ -33,8 +33,9 @@ import { useQueueEntry } from '@/features/posts/queue-queries';
 import { useClock } from '@/features/posts/use-clock';
 
 import { DeleteTakeSheet } from './delete-take-sheet';
-import { getPostActions } from './post-actions';
+import { getPostActions, type PostAction } from './post-actions';
 import { PostSummary } from './post-summary';
+import { ShareButton } from './share-button';
 import { StatusHistory } from './status-history';
 import { useEntryStatus } from './use-entry-status';
 import { usePostActionHandlers } from './use-post-action-handlers';
@@ -64,7 +65,13 @@ export function PostScreen(): ReactElement {
   );
 }
 
-function PostDetail({ entry, detail }: { entry: QueueEntry; detail?: QueueItemDetail }) {
+interface PostDetailProps {
+  entry: QueueEntry;
+  /** Undefined while only the Queue's list describes the take, as when offline. */
+  detail: QueueItemDetail | undefined;
+}
+
+function PostDetail({ entry, detail }: PostDetailProps): ReactElement {
   const { t } = useTranslation('queue');
   const clock = useClock();
   const { status, hasUploadJob } = useEntryStatus(entry, clock);
@@ -74,8 +81,7 @@ function PostDetail({ entry, detail }: { entry: QueueEntry; detail?: QueueItemDe
 
   const isChannelConnected = channels?.some(({ state }) => state === 'connected') ?? true;
   const actions = getPostActions(entry, { isChannelConnected, hasUploadJob });
-  const primaryAction = actions[0] === 'delete' ? undefined : actions[0];
-  const otherActions = actions.filter((action) => action !== primaryAction);
+  const [primaryAction, ...otherActions] = actions.filter((action) => action !== 'delete');
   const isReconnected = post?.errorCode === 'reconnect_channel' && isChannelConnected;
   const caption = post?.caption ?? detail?.lastCaption;
 
@@ -84,9 +90,28 @@ function PostDetail({ entry, detail }: { entry: QueueEntry; detail?: QueueItemDe
     router.replace(`/takes/${takeId}`);
   }
 
+  function renderActionRow(action: PostAction): ReactElement {
+    return (
+      <ListRow
+        key={action}
+        icon={ACTION_ICONS[action]}
+        label={t(`actions.${action}`)}
+        destructive={action === 'delete'}
+        disabled={isRetrying}
+        trailing={null}
+        onPress={handlers[action]}
+      />
+    );
+  }
+
   return (
     <Screen
-      header={<ScreenHeader title={post ? t('detail.title') : t('detail.draftTitle')} />}
+      header={
+        <ScreenHeader
+          title={post ? t('detail.title') : t('detail.draftTitle')}
+          trailing={isLocal && <ShareButton takeId={takeId} />}
+        />
+      }
       footer={
         primaryAction && (
           <Button
@@ -123,23 +148,10 @@ function PostDetail({ entry, detail }: { entry: QueueEntry; detail?: QueueItemDe
           </Card>
         </>
       ) : null}
-      {otherActions.length > 0 && (
-        <ListGroup>
-          {otherActions.map((action) => (
-            <ListRow
-              key={action}
-              icon={ACTION_ICONS[action]}
-              label={t(`actions.${action}`)}
-              destructive={action === 'delete'}
-              disabled={isRetrying}
-              trailing={null}
-              onPress={handlers[action]}
-            />
-          ))}
-        </ListGroup>
-      )}
+      {otherActions.length > 0 && <ListGroup>{otherActions.map(renderActionRow)}</ListGroup>}
       <SectionLabel>{t('detail.history')}</SectionLabel>
       <StatusHistory recordedAt={entry.createdAt} history={detail?.history ?? []} clock={clock} />
+      {actions.includes('delete') && <ListGroup>{renderActionRow('delete')}</ListGroup>}
       <CancelPostSheet
         post={post}
         purpose="cancel"

@@ -12,10 +12,13 @@ import { Touchable } from '@/components/touchable';
 import { InstagramAvatar } from '@/features/channels/instagram-avatar';
 import type { QueueEntry } from '@/features/posts/queue-entries';
 import { TakeCover } from '@/features/takes/take-cover';
-import { RADIUS, SPACING, TOUCH_TARGET } from '@/theme/tokens';
+import { getOutputDurationMs } from '@/features/takes/take-cuts';
+import { useLocalTake } from '@/features/takes/use-takes';
+import { RADIUS, SPACING } from '@/theme/tokens';
 import { formatDuration } from '@/utils/format-duration';
 
 import type { EntryStatus } from './entry-status';
+import { getEntryTitle } from './entry-title';
 import { PostVideo } from './post-video';
 
 interface PostSummaryProps {
@@ -29,13 +32,14 @@ interface PostSummaryProps {
 export function PostSummary({ entry, status, videoUrl }: PostSummaryProps): ReactElement {
   const { t } = useTranslation('queue');
   const showToast = useShowToast();
+  const localTake = useLocalTake(entry.takeId);
   const [hasPressedPlay, setHasPressedPlay] = useState(false);
   const isPlaying = hasPressedPlay && videoUrl !== null;
   const cover = <TakeCover takeId={entry.takeId} coverUrl={entry.coverUrl} style={styles.cover} />;
   const facts = [
     entry.post && t('detail.reel'),
     // The server knows only the length before the cuts.
-    entry.isLocal && formatDuration(entry.durationMs),
+    localTake && formatDuration(getOutputDurationMs(localTake)),
     entry.isUploaded && !videoUrl && t('detail.preparing'),
   ];
 
@@ -50,17 +54,15 @@ export function PostSummary({ entry, status, videoUrl }: PostSummaryProps): Reac
       {!isPlaying && videoUrl && (
         <Touchable label={t('detail.play')} onPress={() => setHasPressedPlay(true)}>
           {cover}
-          <View style={[StyleSheet.absoluteFill, styles.centered]}>
-            <Glass style={[styles.playButton, styles.centered]}>
-              <Icon icon={Play} color="onAccent" filled />
-            </Glass>
-          </View>
+          <Glass style={styles.playBadge}>
+            <Icon icon={Play} size={16} color="onAccent" filled />
+          </Glass>
         </Touchable>
       )}
       {!videoUrl && cover}
       <View style={[styles.text, !isPlaying && styles.besideCover]}>
-        <Text role="heading" variant="heading">
-          {entry.question || t('untitled')}
+        <Text role="heading" variant="heading" numberOfLines={6}>
+          {getEntryTitle(entry)}
         </Text>
         <StatusLabel role="status" icon={status.icon} color={status.color} label={status.label} />
         <View style={styles.facts}>
@@ -78,8 +80,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   column: { gap: SPACING.lg },
   cover: { width: 108, borderRadius: RADIUS.button },
-  centered: { alignItems: 'center', justifyContent: 'center' },
-  playButton: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: RADIUS.pill },
+  playBadge: {
+    position: 'absolute',
+    left: SPACING.sm,
+    bottom: SPACING.sm,
+    padding: 10,
+    borderRadius: RADIUS.pill,
+  },
   text: { gap: SPACING.sm },
   besideCover: { flex: 1 },
   facts: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -17,6 +17,7 @@ import type { QueueEntry } from '@/features/posts/queue-entries';
 import { TakeCover } from '@/features/takes/take-cover';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
+import { getEntryTitle } from './entry-title';
 import { useEntryStatus } from './use-entry-status';
 
 const COVER_WIDTH = 50;
@@ -31,7 +32,7 @@ export function QueueCard({ entry, clock, isChannelConnected }: QueueCardProps):
   const { t } = useTranslation('queue');
   const { status, hasUploadJob } = useEntryStatus(entry, clock);
   const { takeId, post, isLocal, rejection, coverUrl } = entry;
-  const title = entry.question || t('untitled');
+  const title = getEntryTitle(entry);
 
   function openEntry(): void {
     const isEditableDraft = isLocal && !post && !rejection;

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -17,10 +17,19 @@ export function QueueScreen(): ReactElement {
   const { t } = useTranslation('queue');
   const params = useLocalSearchParams<{ filter?: string }>();
   const selectedFilter = FILTERS.find((filter) => filter === params.filter) ?? 'all';
+  const filterBarRef = useRef<ScrollView>(null);
+
+  // The chips overflow a narrow screen, and a link can select one that is out of view.
+  useEffect(() => {
+    const isInSecondHalf = FILTERS.indexOf(selectedFilter) > FILTERS.length / 2;
+    if (isInSecondHalf) filterBarRef.current?.scrollToEnd();
+    else filterBarRef.current?.scrollTo({ x: 0 });
+  }, [selectedFilter]);
 
   return (
     <Screen inTab scrollable={false} header={<LargeHeader title={t('title')} />}>
       <ScrollView
+        ref={filterBarRef}
         horizontal
         role="radiogroup"
         aria-label={t('filterLabel')}

@@ -88,7 +88,6 @@ export function CaptionCard({ entry, control }: CaptionCardProps): ReactElement 
               <Text
                 variant="footnote"
                 color={hashtagCount > MAX_HASHTAG_COUNT ? 'danger' : 'textSecondary'}
-                aria-label={t('caption.hashtagsLabel', { hashtagCount, limit: MAX_HASHTAG_COUNT })}
                 tabular>
                 {t('caption.hashtags', { hashtagCount, limit: MAX_HASHTAG_COUNT })}
               </Text>

@@ -1,6 +1,6 @@
 import { getInstantMs, getLocalTime, listDates } from './local-time';
 
-function getIsoTime(date, time, timezone) {
+function getIsoTime(date: string, time: string, timezone: string) {
   return new Date(getInstantMs({ date, time }, timezone)).toISOString();
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/text';
 import { useColors } from '@/theme/use-colors';
@@ -23,7 +23,7 @@ export function PostingHoursChart({
   const colors = useColors();
   const maxCount = Math.max(...publishedCounts.flat());
 
-  function getCellStyle(count: number) {
+  function getCellStyle(count: number): ViewStyle {
     if (count === 0) return { backgroundColor: colors.surfaceRaised, opacity: 0.6 };
     const opacity = MIN_CELL_OPACITY + ((1 - MIN_CELL_OPACITY) * count) / maxCount;
     return { backgroundColor: colors.accent, opacity };

@@ -51,7 +51,11 @@ export function ScheduleScreen(): ReactElement {
   return <ScheduleForm entry={entry} initialCaption={caption} />;
 }
 
-function findObstacle({ post, isLocal, isUploaded }: QueueEntry) {
+function findObstacle({
+  post,
+  isLocal,
+  isUploaded,
+}: QueueEntry): keyof typeof OBSTACLE_ICONS | null {
   if (post?.status === 'posting' || post?.status === 'posted') return 'alreadySent';
   return post || isLocal || isUploaded ? null : 'otherDevice';
 }

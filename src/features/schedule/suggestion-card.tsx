@@ -45,7 +45,8 @@ export function SuggestionCard(props: SuggestionCardProps): ReactElement {
   const isHistoryLoaded = history.status === 'loaded';
   const time = formatPostTime(getInstantMs(localTime, clock.timezone), clock);
   const freeTime = formatPostTime(getInstantMs(startTime, clock.timezone), clock, 'inline');
-  const title = t('suggestion.title', { time });
+  // On a narrow screen, the title wraps before the time rather than inside it.
+  const title = t('suggestion.title', { time: time.replaceAll(' ', '\u00A0') });
   const reason = getSuggestionReason(suggestion, isHistoryLoaded);
   const hasFreeDay = startTime.date !== localTime.date;
   const cardColors = isSelected
@@ -65,7 +66,7 @@ export function SuggestionCard(props: SuggestionCardProps): ReactElement {
         }}
         style={[styles.row, styles.titleRow]}>
         <Icon icon={Sparkles} size={ICON_SIZE} color="accentText" />
-        <Text variant="headline" style={styles.text}>
+        <Text variant="headline" style={[styles.text, styles.title]}>
           {title}
         </Text>
         <CheckMark checked={isSelected} />
@@ -121,5 +122,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   text: { flex: 1 },
+  title: { fontSize: 16 },
   notice: { paddingLeft: TEXT_INSET, paddingRight: INSET, paddingBottom: INSET },
 });

@@ -77,7 +77,12 @@ export function useScheduleForm({ takeId, post }: QueueEntry, caption: string): 
 
   const { date, time } = suggestion.localTime;
   return {
-    ...{ form, clock, history, suggestion, localTime, selectTime },
+    form,
+    clock,
+    history,
+    suggestion,
+    localTime,
+    selectTime,
     isSuggested: localTime.date === date && localTime.time === time,
     selectSuggestion: () => setTimeSource('localTime'),
   };

@@ -46,13 +46,16 @@ export function WhenCard({
   const timezoneText = t('when.timezone', { city: getTimezoneCity(timezone) });
   const dayTimes = bookedTimes.filter(({ date }) => date === value.date).map(({ time }) => time);
 
-  function getNotice(): string | undefined {
+  function renderMessage(): ReactElement | null {
+    if (error) return <StatusLabel role="alert" icon={CircleAlert} color="danger" label={error} />;
     if (actualTime !== value.time) {
-      return t('when.skipped', { requested: formatTimeOfDay(value.time), actual: timeText });
+      const label = t('when.skipped', { requested: formatTimeOfDay(value.time), actual: timeText });
+      return <StatusLabel role="status" icon={Info} color="warning" label={label} />;
     }
-    if (dayTimes.length === 0) return undefined;
-    const times = dayTimes.sort().map(formatTimeOfDay).join(', ');
-    return t('when.otherPosts', { count: dayTimes.length, times });
+    if (dayTimes.length === 0) return null;
+    const times = [...dayTimes].sort().map(formatTimeOfDay).join(', ');
+    const label = t('when.otherPosts', { count: dayTimes.length, times });
+    return <StatusLabel role="status" icon={Info} label={label} />;
   }
 
   function selectDate(date: string): void {
@@ -65,7 +68,7 @@ export function WhenCard({
     setIsPickerOpen(true);
   }
 
-  const message = <TimeMessage error={error} notice={getNotice()} />;
+  const message = renderMessage();
   return (
     <Card style={styles.card}>
       <DayPicker
@@ -93,20 +96,19 @@ export function WhenCard({
         {!isPickerOpen && message}
       </View>
       <Sheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)}>
-        <Text role="heading" variant="footnoteStrong" color="textSecondary" centered>
-          {`${formatDate(value.date, 'dddd, MMMM D')} · ${timezoneText}`}
-        </Text>
+        {/* Above the keys, so that they do not move under the thumb when a message appears. */}
+        <View style={styles.sheetMessage}>
+          {message ?? (
+            <Text role="heading" variant="footnoteStrong" color="textSecondary" centered>
+              {`${formatDate(value.date, 'dddd, MMMM D')} · ${timezoneText}`}
+            </Text>
+          )}
+        </View>
         <TimePicker value={value.time} onChange={(time) => onChange({ ...value, time })} />
-        <View style={styles.sheetMessage}>{message}</View>
         <Button label={t('common:done')} onPress={() => setIsPickerOpen(false)} />
       </Sheet>
     </Card>
   );
-}
-
-function TimeMessage({ error, notice }: { error?: string; notice?: string }): ReactElement | null {
-  if (error) return <StatusLabel role="alert" icon={CircleAlert} color="danger" label={error} />;
-  return notice ? <StatusLabel role="status" icon={Info} label={notice} /> : null;
 }
 
 const styles = StyleSheet.create({
@@ -119,6 +121,5 @@ const styles = StyleSheet.create({
   },
   timeRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   timeLabel: { flex: 1 },
-  // Reserves a line, so that the keys do not move under the thumb when a message appears.
-  sheetMessage: { minHeight: 18, alignItems: 'center' },
+  sheetMessage: { alignItems: 'center' },
 });
