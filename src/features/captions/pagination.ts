@@ -13,7 +13,7 @@ const LEADING_WORD_COST = 0.7;
 const CLAUSE_END = /[,;:—–]["'”’)]*$/;
 /** Words that belong to the words after them, and read badly at the end of a page. */
 const LEADING_WORD =
-  /^(?:a|an|the|my|your|our|their|of|to|in|on|at|for|with|from|by|and|but|or|if|i|mr\.|mrs\.|ms\.|dr\.)$/i;
+  /^(?:a|an|the|my|your|our|their|of|to|in|on|at|for|with|from|by|and|but|or|if|i|too|very|mr\.|mrs\.|ms\.|dr\.)$/i;
 
 interface PaginationInput {
   words: readonly Word[];

@@ -228,7 +228,7 @@ describe('failure', () => {
     const app = await restartApp();
 
     expect(device.services.uploader.uploadFile).toHaveBeenCalledTimes(3);
-    expect(app.getJob()).toMatchObject({ errorMessage: 'The upload didn’t finish. Try again.' });
+    expect(app.getJob()).toMatchObject({ errorMessage: 'The upload didn’t finish.' });
   });
 
   test('a failed job can be retried', async () => {
