@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { createHttpClient } from '@/api/http-client';
 import { Text } from '@/components/text';
@@ -63,7 +64,7 @@ export function InstagramControls(): ReactElement | null {
         onPress={() => externalLinks.openPage(`${API_URL}/dev/instagram/reels`)}
       />
       <ControlButton label="Set outcome…" selected={outcomes.length > 0} onPress={listOutcomes} />
-      <Text role="status" variant="footnote" color="textSecondary" style={{ width: '100%' }}>
+      <Text role="status" variant="footnote" color="textSecondary" style={styles.message}>
         {message}
       </Text>
       {outcomes.map((outcome) => (
@@ -76,3 +77,7 @@ export function InstagramControls(): ReactElement | null {
     </ControlGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { width: '100%' },
+});

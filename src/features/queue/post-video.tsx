@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsEntitled } from '@/features/subscription/subscription-provider';
 import { VIDEO_COLORS } from '@/theme/colors';
 import { RADIUS } from '@/theme/tokens';
 
@@ -20,8 +21,13 @@ export function PostVideo({ videoUrl, onError }: PostVideoProps): ReactElement {
   const [source] = useState(videoUrl);
   const player = useVideoPlayer(source);
   const isFocused = useIsFocused();
+  // Without a plan, the screen stays mounted behind the Paywall.
+  const isVisible = useIsEntitled() && isFocused;
 
-  useEffect(() => (isFocused ? player.play() : player.pause()), [isFocused, player]);
+  useEffect(() => {
+    if (isVisible) player.play();
+    else player.pause();
+  }, [isVisible, player]);
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError();
   });
