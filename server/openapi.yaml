@@ -287,17 +287,6 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
-  /health:
-    get:
-      operationId: getHealth
-      description: A view that needs neither a session nor an entitlement.
-      tags:
-      - health
-      responses:
-        '204':
-          description: No response body
-        default:
-          $ref: '#/components/responses/Error'
   /passkeys:
     get:
       operationId: listPasskeys

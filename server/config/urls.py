@@ -1,7 +1,6 @@
 from django.urls import include, path
 
 urlpatterns = [
-    path("", include("daytake.common.urls")),
     path("", include("daytake.accounts.urls")),
     path("", include("daytake.profiles.urls")),
     path("", include("daytake.billing.urls")),

@@ -8,6 +8,7 @@ from config.settings.components.api import *
 from config.settings.components.billing import *
 from config.settings.components.coach import *
 from config.settings.components.instagram import *
+from config.settings.components.logs import *
 from config.settings.components.publishing import *
 from config.settings.components.speech import *
 from config.settings.components.takes import *
@@ -40,11 +41,14 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "daytake.common.health.HealthMiddleware",
+    "daytake.common.request_log.RequestLogMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "allauth.account.middleware.AccountMiddleware",
+    "daytake.common.outages.OutageMiddleware",
 ]
 
 ROOT_URLCONF = "config.urls"
@@ -59,6 +63,10 @@ DATABASES: dict[str, dict[str, Any]] = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+    # Seconds that a request waits for a connection before it gets a 503.
+    "timeout": 10,
+    # Bounds the pool's exponential backoff, so that it reconnects soon after a long outage.
+    "reconnect_timeout": 5,
 }
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 
@@ -71,6 +79,11 @@ CACHES: dict[str, dict[str, Any]] = {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
         "LOCATION": REDIS_URL,
         "KEY_PREFIX": REDIS_KEY_PREFIX,
+        "OPTIONS": {
+            "pool_class": "daytake.common.redis_pool.SharedConnectionPool",
+            "socket_connect_timeout": 2,
+            "socket_timeout": 2,
+        },
     }
 }
 
@@ -89,8 +102,17 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:"}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_DEFAULT_QUEUE = "default"
+# A task's name is its import path.
+CELERY_TASK_ROUTES = {
+    "daytake.publishing.tasks.dispatch_due_posts": {"queue": "publishing"},
+    "daytake.publishing.tasks.run_step": {"queue": "publishing"},
+    "daytake.takes.tasks.render_upload": {"queue": "rendering"},
+    "daytake.transcription.tasks.transcribe_take": {"queue": "transcription"},
+}
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+# Celery otherwise closes the connection pool around every task, which takes longer than most tasks.
+CELERY_DB_REUSE_MAX = 1000
 CELERY_BEAT_SCHEDULE = {
     **ACCOUNTS_BEAT_SCHEDULE,
     **BILLING_BEAT_SCHEDULE,

@@ -12,6 +12,12 @@ SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
 CSRF_COOKIE_SECURE = True
 
+REQUEST_BODY_LIMITS = {
+    # 40 MB of audio and its multipart framing.
+    r"/takes/[^/]+/transcribe$": 41_000_000,
+    r".*": DATA_UPLOAD_MAX_MEMORY_SIZE,
+}
+
 vars().update(env.email_url("EMAIL_URL"))
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")

@@ -5,20 +5,12 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import UserRateThrottle
 from rest_framework.views import APIView
 
 from daytake.accounts.authentication import get_user
 from daytake.billing import notifications, selectors, serializers, services
 from daytake.common.validation import validate_input
 from daytake.common.views import PublicAPIView
-
-
-class PurchaseThrottle(UserRateThrottle):
-    """Protects the stores' API quotas, and keeps transaction identifiers from being guessed."""
-
-    scope = "purchases"
-    rate = "60/hour"
 
 
 class EntitlementView(APIView):
@@ -41,7 +33,7 @@ class ProductListView(APIView):
 
 class PurchaseView(APIView):
     permission_classes = [IsAuthenticated]
-    throttle_classes = [PurchaseThrottle]
+    throttle_scope = "purchase"
 
     @extend_schema(
         operation_id="verifyPurchase",

@@ -1,6 +1,3 @@
-from drf_spectacular.utils import extend_schema
-from rest_framework.request import Request
-from rest_framework.response import Response
 from rest_framework.views import APIView
 
 
@@ -9,9 +6,5 @@ class PublicAPIView(APIView):
 
     authentication_classes = ()
     permission_classes = ()
-
-
-class HealthView(PublicAPIView):
-    @extend_schema(operation_id="getHealth", responses={204: None})
-    def get(self, request: Request) -> Response:
-        return Response(status=204)
+    # The default limits count by user. Sign-in routes count by IP address in accounts.rate_limits.
+    throttle_classes = ()

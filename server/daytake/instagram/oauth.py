@@ -7,12 +7,12 @@ needs both the browser in which consent was given and the account that started t
 
 import hashlib
 import json
-import logging
 import secrets
 from datetime import timedelta
 from urllib.parse import urlencode
 from uuid import UUID
 
+import structlog
 from cryptography.fernet import InvalidToken
 from django.conf import settings
 from django.db import transaction
@@ -27,7 +27,7 @@ from daytake.instagram.errors import ErrorKind, InstagramError
 from daytake.instagram.logins import Account, LoginRefusedError, Token, get_login
 from daytake.instagram.models import Channel, ChannelError
 
-logger = logging.getLogger(__name__)
+logger = structlog.get_logger(__name__)
 
 ATTEMPT_TIMEOUT = timedelta(minutes=10)
 
@@ -123,7 +123,7 @@ def _authorize_account(code: str) -> tuple[Account, Token]:
     except InstagramError as error:
         if error.kind == ErrorKind.PERMISSION_MISSING:
             raise LoginRefusedError(ChannelError.MISSING_PERMISSIONS) from error
-        logger.warning("OAuth code exchange failed: %s", error)
+        logger.warning("code_exchange_failed", reason=str(error))
         raise LoginRefusedError(ChannelError.UNAVAILABLE) from error
     return account, token
 

@@ -1,9 +1,9 @@
 """Keeps tokens valid, and finds revoked ones before a post needs them."""
 
-import logging
 from datetime import timedelta
 from uuid import UUID
 
+import structlog
 from django.db import transaction
 from django.utils import timezone
 
@@ -13,7 +13,7 @@ from daytake.instagram.errors import InstagramError
 from daytake.instagram.logins import get_login
 from daytake.instagram.models import Channel
 
-logger = logging.getLogger(__name__)
+logger = structlog.get_logger(__name__)
 
 # Tokens last 60 days. Posts are at most 30 days ahead, so no token expires under a scheduled post.
 REFRESH_MARGIN = timedelta(days=31)
@@ -62,4 +62,4 @@ def _handle_error(channel: Channel, error: InstagramError) -> None:
     if error.requires_reconnect:
         channels.revoke_channel(channel)
     else:
-        logger.warning("Token request deferred to the next run: channel=%s, %s", channel.id, error)
+        logger.warning("token_request_deferred", channel_id=str(channel.id), reason=str(error))

@@ -1,8 +1,8 @@
 """The steps that take a post to Instagram. Each runs under a lease, outside any transaction."""
 
-import logging
 from datetime import timedelta
 
+import structlog
 from django.conf import settings
 from django.db import IntegrityError, transaction
 from django.utils import timezone
@@ -17,7 +17,7 @@ from daytake.publishing.reconciliation import reconcile_attempt, wait_for_reconc
 from daytake.takes.media import get_video_url
 from daytake.takes.models import Take
 
-logger = logging.getLogger(__name__)
+logger = structlog.get_logger(__name__)
 
 RENDER_TIMEOUT = timedelta(hours=1)
 VIDEO_URL_LIFETIME_SECONDS = 6 * 60 * 60
@@ -58,7 +58,7 @@ def publish_container(post: Post, client: GraphClient) -> Outcome:
     try:
         media_id = client.publish_container(post.container_id)
     except InstagramError as error:
-        logger.warning("Publish call did not succeed: post=%s, %s", post.id, error)
+        logger.warning("publish_unconfirmed", post_id=str(post.id), reason=str(error))
         PublishAttempt.objects.filter(id=attempt.id).update(error_kind=error.kind)
         return wait_for_reconciliation(attempt)
     return Posted(timezone.now(), media_id, fetch_permalink(client, media_id))

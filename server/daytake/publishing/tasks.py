@@ -7,14 +7,14 @@ from daytake.instagram.tasks import check_token
 from daytake.publishing import leases, maintenance, worker
 
 
-@shared_task(queue="publishing")
+@shared_task
 def dispatch_due_posts() -> None:
     for post_id in leases.claim_due_posts():
         run_step.delay(str(post_id))
 
 
 # time_limit: a worker must not call Instagram after its lease has expired.
-@shared_task(queue="publishing", time_limit=settings.PUBLISHING_LEASE_SECONDS)
+@shared_task(time_limit=settings.PUBLISHING_LEASE_SECONDS)
 def run_step(post_id: str) -> None:
     worker.run_step(post_id=UUID(post_id))
 

@@ -1,9 +1,9 @@
 """Runs one step of a post and stores its outcome."""
 
-import logging
 from datetime import timedelta
 from uuid import UUID
 
+import structlog
 from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
@@ -20,7 +20,7 @@ from daytake.publishing.outcomes import Failed, Outcome, Posted, Wait
 from daytake.publishing.reconciliation import reconcile_attempt
 from daytake.publishing.states import transition_post
 
-logger = logging.getLogger(__name__)
+logger = structlog.get_logger(__name__)
 
 MAX_UNFINISHED_RUN_COUNT = 5
 MAX_BACKOFF_SECONDS = 60
@@ -41,8 +41,8 @@ def run_step(*, post_id: UUID) -> None:
         return
     try:
         store_outcome(post, _execute_step(post))
-    except LeaseLostError as error:
-        logger.warning("Step result discarded: %s", error)
+    except LeaseLostError:
+        logger.warning("step_result_discarded", post_id=str(post.id))
 
 
 def _execute_step(post: Post) -> Outcome:
@@ -57,7 +57,7 @@ def _execute_step(post: Post) -> Outcome:
     try:
         return FUNCTION_BY_STEP[Step(post.step)](post, create_graph_client(post.channel))
     except InstagramError as error:
-        logger.warning("Step failed: post=%s, step=%s, %s", post.id, post.step, error)
+        logger.warning("step_failed", post_id=str(post.id), step=post.step, reason=str(error))
         if error.requires_reconnect:
             revoke_channel(post.channel)
         return steps.handle_error(post, error)

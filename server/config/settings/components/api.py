@@ -4,6 +4,8 @@ from typing import Any
 
 # The largest JSON body is a 180 s transcript with its caption pages, about 150 kB.
 DATA_UPLOAD_MAX_MEMORY_SIZE = 1024 * 1024
+# Path patterns and the most bytes that the ASGI application receives for each.
+REQUEST_BODY_LIMITS: dict[str, int] = {}
 APPEND_SLASH = False
 
 REST_FRAMEWORK: dict[str, Any] = {
@@ -13,12 +15,28 @@ REST_FRAMEWORK: dict[str, Any] = {
         "daytake.billing.permissions.HasEntitlement",
     ],
     "DEFAULT_PARSER_CLASSES": ["daytake.common.parsers.StrictCamelCaseJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["daytake.common.renderers.CamelCaseJSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "DEFAULT_THROTTLE_CLASSES": [
+        "daytake.common.throttling.UserThrottle",
+        "daytake.common.throttling.ScopedThrottle",
+    ],
+    # For each user. "user" counts every request; the others are values of `throttle_scope`.
+    "DEFAULT_THROTTLE_RATES": {
+        "user": "600/minute",
+        "brand_check": "300/hour",
+        "generation": "100/hour",
+        # Protects the stores' API quotas, and keeps transaction identifiers from being guessed.
+        "purchase": "60/hour",
+        "transcription": "120/hour",
+        "upload": "120/hour",
+    },
     "EXCEPTION_HANDLER": "daytake.common.exception_handler.handle_exception",
     # WebAuthn defines the keys inside these fields.
     "JSON_UNDERSCOREIZE": {"ignore_fields": ("credential", "options")},
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    # An error message can quote a lone surrogate, which has no UTF-8 form.
+    "UNICODE_JSON": False,
     "URL_FORMAT_OVERRIDE": None,
 }
 

@@ -15,10 +15,6 @@ PUBLISHING_TIMEOUT_SECONDS: float = env.float("PUBLISHING_TIMEOUT_SECONDS", defa
 # How long to look for the Reel after a publish call that did not report success.
 PUBLISHING_RECONCILE_SECONDS: float = env.float("PUBLISHING_RECONCILE_SECONDS", default=3 * 60)
 
-# A step takes less time than a new database connection, so workers keep theirs between tasks.
-CELERY_DB_REUSE_MAX = 1000
-CELERY_IMPORTS = ["daytake.common.task_connections"]
-
 PUBLISHING_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "dispatch-due-posts": {
         "task": "daytake.publishing.tasks.dispatch_due_posts",

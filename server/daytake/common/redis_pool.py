@@ -1,0 +1,17 @@
+from functools import cache
+from typing import Any
+
+from redis import BlockingConnectionPool
+
+
+class SharedConnectionPool(BlockingConnectionPool):
+    """One pool per process.
+
+    Under ASGI, Django creates a cache backend for each request, and each backend would otherwise
+    open its own connection to Redis.
+    """
+
+    @classmethod
+    @cache
+    def from_url(cls, url: str, **options: Any) -> "SharedConnectionPool":  # type: ignore[override]
+        return super().from_url(url, **options)
