@@ -1,10 +1,8 @@
-from typing import NoReturn
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import UserRateThrottle
 from rest_framework.views import APIView
 
 from daytake.accounts.authentication import get_user
@@ -18,7 +16,6 @@ from daytake.coach.serializers import (
     PromptStatusSerializer,
     RecordingHistorySerializer,
 )
-from daytake.common.errors import ApplicationError
 from daytake.common.pagination import CursorPagination
 from daytake.common.validation import validate_input
 
@@ -46,13 +43,8 @@ class PromptListView(APIView):
         return paginator.get_paginated_response(PromptSerializer(page, many=True).data)
 
 
-class GenerationThrottle(UserRateThrottle):
-    scope = "generation"
-    rate = "100/hour"
-
-
 class GenerationView(APIView):
-    throttle_classes = (GenerationThrottle,)
+    throttle_scope = "generation"
 
     @extend_schema(
         operation_id="generatePrompts", request=None, responses=GenerationResultSerializer
@@ -60,10 +52,6 @@ class GenerationView(APIView):
     def post(self, request: Request) -> Response:
         result = generate_prompts(user_id=get_user(request).id)
         return Response(GenerationResultSerializer(result).data)
-
-    def throttled(self, request: Request, wait: float) -> NoReturn:
-        message = "That’s a lot of refreshing. Try again in a little while."
-        raise ApplicationError("throttled", message, status_code=429)
 
 
 class PromptView(APIView):
