@@ -5,7 +5,7 @@ import { createRoute, FakeError } from '@dev/fake-server/fake-route';
 import { FakeServer } from '@dev/fake-server/fake-server';
 
 import { openAccountClient } from './account-client';
-import { removeAccountStorage } from './cache-persistence';
+import { getAccountStorageKey, removeAccountStorage } from './cache-persistence';
 import type { Write } from './write-queue';
 
 let server: FakeServer;
@@ -162,6 +162,154 @@ describe('writes', () => {
   });
 });
 
+describe('server errors', () => {
+  test('failures without a response leave a write its retries for a server error', async () => {
+    rejectWrite('a', new FakeError(0, 'network'));
+    (await openClient()).writeQueue.enqueue(createWrite('a'));
+    await jest.advanceTimersByTimeAsync(60_000);
+    rejectWrite('a', new FakeError(500, 'server_error'));
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    acceptWrites();
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(acceptedNames).toEqual(['a']);
+  });
+
+  test('a single-attempt write is rejected at its first failure', async () => {
+    rejectWrite('a', new FakeError(503, 'coach_unavailable'));
+    const { writeQueue } = await openClient();
+
+    writeQueue.enqueue({ ...createWrite('a'), isSingleAttempt: true });
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(writeQueue.getRejected()).toHaveLength(1);
+  });
+});
+
+describe('deleted objects', () => {
+  const childWrite = { ...createWrite('a'), parentUrl: '/notes/parent' };
+  const deletion: Write = { ...createWrite('parent'), method: 'DELETE' };
+
+  test('a pending write is dropped by the deletion of its parent', async () => {
+    setOnline(false);
+    const { writeQueue } = await openClient();
+    [childWrite, deletion].forEach((write) => writeQueue.enqueue(write));
+
+    setOnline(true);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect([acceptedNames, writeQueue.getEntries()]).toEqual([[], []]);
+  });
+
+  test('a write refused for lack of a plan does not revive its deleted parent', async () => {
+    rejectWrite('a', new FakeError(403, 'subscription_required'));
+    const { writeQueue, planRefusals } = await openClient();
+    writeQueue.enqueue(childWrite);
+    await jest.advanceTimersByTimeAsync(1000);
+    writeQueue.enqueue(deletion);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    acceptWrites();
+    planRefusals.retryAll();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(acceptedNames).toEqual([]);
+  });
+
+  test('a write for a take that another phone deleted is not a rejection', async () => {
+    rejectWrite('a', new FakeError(404, 'take_deleted'));
+    const { writeQueue } = await openClient();
+
+    writeQueue.enqueue(createWrite('a'));
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(writeQueue.getEntries()).toEqual([]);
+  });
+});
+
+describe('reads behind a write that gets no answer', () => {
+  async function openBlockedClient() {
+    rejectWrite('a', new FakeError(429, 'throttled'));
+    const client = await openClient();
+    client.writeQueue.enqueue(createWrite('a'));
+    return client;
+  }
+
+  test('an independent read is not delayed', async () => {
+    const { api } = await openBlockedClient();
+
+    const response = api.get('/entitlement');
+    await jest.advanceTimersByTimeAsync(10);
+
+    expect((await response).status).toBe(200);
+  });
+
+  test('a dependent read times out after 30 s', async () => {
+    const failure = (await openBlockedClient()).api.get('/notes').catch((error) => error);
+
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(await failure).toMatchObject({ code: 'timeout' });
+  });
+
+  test('the delay counts against the timeout of the read', async () => {
+    const response = (await openBlockedClient()).api.get('/notes');
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    acceptWrites();
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect((await response).config.timeout).toBeLessThan(20_000);
+  });
+
+  test('a dependent read fails as soon as the connection is lost', async () => {
+    const failure = (await openBlockedClient()).api.get('/notes').catch((error) => error);
+    await jest.advanceTimersByTimeAsync(100);
+
+    setOnline(false);
+
+    expect(await failure).toMatchObject({ code: 'network' });
+  });
+});
+
+describe('stored writes', () => {
+  const key = getAccountStorageKey('first', 'writes');
+
+  test('version 1 is sent', async () => {
+    const write = { method: 'PUT', url: '/notes/a', label: 'a', queryKeys: [] };
+    await AsyncStorage.setItem(
+      key,
+      JSON.stringify({ version: 1, entries: [{ write, error: null }] }),
+    );
+
+    await openClient();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(acceptedNames).toEqual(['a']);
+  });
+
+  test('an unknown version is kept aside', async () => {
+    await AsyncStorage.setItem(key, '{"version":2}');
+
+    (await openClient()).writeQueue.enqueue(createWrite('a'));
+
+    expect(await AsyncStorage.getItem(`${key}.unreadable`)).toBe('{"version":2}');
+  });
+
+  test('a write refused for lack of a plan is sent again after a restart', async () => {
+    rejectWrite('a', new FakeError(403, 'subscription_required'));
+    (await openClient()).writeQueue.enqueue(createWrite('a'));
+    await closeClient();
+    acceptWrites();
+
+    await openClient();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(acceptedNames).toEqual(['a']);
+  });
+});
+
 describe('sessions', () => {
   test('a 401 ends the session', async () => {
     rejectWrite('a', new FakeError(401, 'authentication_failed'));
@@ -182,6 +330,16 @@ describe('sessions', () => {
     await jest.advanceTimersByTimeAsync(20_000);
 
     expect(acceptedNames).toEqual(['a']);
+  });
+
+  test('a request that got 401 is not reported as failed', async () => {
+    rejectWrite('a', new FakeError(401, 'authentication_failed'));
+    const onFailure = jest.fn();
+
+    (await openClient()).api.put('/notes/a').catch(onFailure);
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(onFailure).not.toHaveBeenCalled();
   });
 
   test('another account does not send the first account’s writes', async () => {

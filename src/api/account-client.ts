@@ -6,16 +6,21 @@ import type { Transport } from '@/services/transport';
 import { isApiError } from './api-error';
 import { persistCache } from './cache-persistence';
 import { createHttpClient } from './http-client';
+import { subscribeToLiveUpdates } from './live-updates';
+import { PlanRefusals } from './plan-refusals';
+import { waitForEarlierWrites } from './request-order';
 import { WriteQueue } from './write-queue';
+import { persistWrites } from './write-storage';
 
 const STALE_TIME_MS = 30_000;
 
 /** One account's connection to the server, cache and pending writes. */
 export interface AccountClient {
-  /** Requests wait for the pending writes, so a response never predates a change on screen. */
+  /** Requests wait for the writes they depend on, so no response predates a change on screen. */
   api: AxiosInstance;
   queryClient: QueryClient;
   writeQueue: WriteQueue;
+  planRefusals: PlanRefusals;
 }
 
 interface AccountClientOptions {
@@ -28,34 +33,40 @@ interface AccountClientOptions {
 }
 
 export async function openAccountClient(options: AccountClientOptions): Promise<AccountClient> {
-  const { transport, userId, token, signal, onSessionEnd } = options;
+  const { userId, signal } = options;
   const queryClient = createQueryClient();
+  const writeQueue = new WriteQueue(queryClient, createSessionClient(options, queryClient), signal);
+  const api = createSessionClient(options, queryClient);
+  api.interceptors.request.use((config) => waitForEarlierWrites(config, writeQueue));
 
-  function createClient(): AxiosInstance {
-    const client = createHttpClient(transport, { token, signal });
-    client.interceptors.response.use(undefined, (error) => {
-      if (isApiError(error) && error.status === 401) onSessionEnd();
-      if (isApiError(error) && error.status === 403) {
-        void queryClient.invalidateQueries({ queryKey: ['entitlement'] }, { cancelRefetch: false });
-      }
-      throw error;
-    });
-    return client;
-  }
-
-  const writeQueue = new WriteQueue(queryClient, createClient(), signal);
-  const api = createClient();
-  api.interceptors.request.use(async (config) => {
-    await writeQueue.waitUntilIdle();
-    return config;
-  });
-
+  // In this order, so that a restored write invalidates the restored queries.
   await persistCache(queryClient, userId, signal);
+  await persistWrites(writeQueue, userId, signal);
   if (!signal.aborted) {
-    writeQueue.resume();
-    subscribeWhileOnline(options, queryClient);
+    resumeOnReconnect(queryClient, signal);
+    subscribeToLiveUpdates(options, queryClient);
   }
-  return { api, queryClient, writeQueue };
+  return { api, queryClient, writeQueue, planRefusals: new PlanRefusals(queryClient, writeQueue) };
+}
+
+function createSessionClient(
+  { transport, token, signal, onSessionEnd }: AccountClientOptions,
+  queryClient: QueryClient,
+): AxiosInstance {
+  const client = createHttpClient(transport, { token, signal });
+  client.interceptors.response.use(undefined, (error) => {
+    if (isApiError(error) && error.status === 401) {
+      onSessionEnd();
+      // The request never settles, as if the app had exited. No job records a failure, and each
+      // resumes after the next sign-in.
+      return new Promise(() => undefined);
+    }
+    if (isApiError(error) && error.status === 403) {
+      void queryClient.invalidateQueries({ queryKey: ['entitlement'] }, { cancelRefetch: false });
+    }
+    throw error;
+  });
+  return client;
 }
 
 function createQueryClient(): QueryClient {
@@ -72,28 +83,12 @@ function createQueryClient(): QueryClient {
   });
 }
 
-function subscribeWhileOnline(options: AccountClientOptions, queryClient: QueryClient): void {
-  let closeSocket: (() => void) | undefined;
-
-  function updateSocket(isOnline: boolean): void {
-    closeSocket?.();
-    closeSocket = undefined;
+/** On its own, the library resumes no query until every paused write has been answered. */
+function resumeOnReconnect(queryClient: QueryClient, signal: AbortSignal): void {
+  const unsubscribe = onlineManager.subscribe((isOnline) => {
     if (!isOnline) return;
-    closeSocket = options.transport.subscribeToEvents(options.token, {
-      onConnect: () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false }),
-      onChange: (resource) =>
-        void queryClient.invalidateQueries({
-          predicate: ({ queryKey, meta }) =>
-            queryKey[0] === resource || meta?.dependsOn === resource,
-        }),
-      onSignOut: options.onSessionEnd,
-    });
-  }
-
-  updateSocket(onlineManager.isOnline());
-  const unsubscribe = onlineManager.subscribe(updateSocket);
-  options.signal.addEventListener('abort', () => {
-    unsubscribe();
-    updateSocket(false);
+    void queryClient.resumePausedMutations();
+    queryClient.getQueryCache().onOnline();
   });
+  signal.addEventListener('abort', unsubscribe);
 }

@@ -4,6 +4,8 @@ import { i18n } from '@/i18n/i18n';
 
 import type { ErrorBody } from './generated/types.gen';
 
+export const PLAN_REFUSAL_CODE = 'subscription_required';
+
 /** A failed request. `message` is written for the creator; `status` is 0 without a response. */
 export class ApiError extends Error implements ErrorBody {
   readonly code: string;

@@ -1,12 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { matchMutation, type Mutation, type Query, type QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
-
-import { WRITE_MUTATION_KEY } from './write-queue';
 
 /** Raising it discards cached responses. Do so when a response's shape changes. */
 const QUERY_FORMAT_VERSION = '1';
+const SAVE_INTERVAL_MS = 250;
 const MAX_QUERY_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** Returns the AsyncStorage key of one account's value. `removeAccountStorage` removes them all. */
@@ -20,10 +19,7 @@ export async function removeAccountStorage(userId: string): Promise<void> {
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
 }
 
-/**
- * Restores the account's queries and writes, and stores later changes until `signal` aborts.
- * They have separate keys, so that discarding cached responses never discards a write.
- */
+/** Restores the account's queries, and stores later changes until `signal` aborts. */
 export async function persistCache(
   queryClient: QueryClient,
   userId: string,
@@ -36,41 +32,21 @@ export async function persistCache(
     setItem: (key: string, value: string) => signal.aborted || AsyncStorage.setItem(key, value),
   };
 
-  function createPersister(name: string, throttleTime: number) {
-    const key = getAccountStorageKey(userId, name);
-    return createAsyncStoragePersister({ storage, key, throttleTime });
-  }
-
-  const subscriptions = [
-    persistQueryClient({
-      queryClient,
-      persister: createPersister('queries', 250),
-      buster: QUERY_FORMAT_VERSION,
-      maxAge: Infinity,
-      dehydrateOptions: {
-        shouldDehydrateQuery: isQueryStored,
-        shouldDehydrateMutation: () => false,
-      },
-    }),
-    persistQueryClient({
-      queryClient,
-      persister: createPersister('writes', 0),
-      maxAge: Infinity,
-      dehydrateOptions: { shouldDehydrateQuery: () => false, shouldDehydrateMutation: isWrite },
-    }),
-  ];
-
-  for (const [unsubscribe] of subscriptions) signal.addEventListener('abort', unsubscribe);
-  await Promise.allSettled(subscriptions.map(([, restoration]) => restoration));
+  const key = getAccountStorageKey(userId, 'queries');
+  const [unsubscribe, restoration] = persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({ storage, key, throttleTime: SAVE_INTERVAL_MS }),
+    buster: QUERY_FORMAT_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: isQueryStored, shouldDehydrateMutation: () => false },
+  });
+  signal.addEventListener('abort', unsubscribe);
+  // An unreadable cache only means fetching again.
+  await restoration.catch(() => undefined);
 }
 
 /** Unlike the library's default, keeps the data of a query whose last refetch failed. */
 function isQueryStored({ state, meta }: Query): boolean {
   const isRecent = Date.now() - state.dataUpdatedAt < MAX_QUERY_AGE_MS;
   return state.data !== undefined && isRecent && meta?.persist !== false;
-}
-
-function isWrite(mutation: Mutation): boolean {
-  const isAccepted = mutation.state.status === 'success';
-  return !isAccepted && matchMutation({ mutationKey: WRITE_MUTATION_KEY }, mutation);
 }

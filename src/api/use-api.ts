@@ -7,6 +7,7 @@ import { useRequiredContext } from '@/utils/use-required-context';
 
 import type { AccountClient } from './account-client';
 import { createHttpClient } from './http-client';
+import type { PlanRefusals } from './plan-refusals';
 import { WRITE_MUTATION_KEY, type RejectedWrite, type Write, type WriteQueue } from './write-queue';
 
 export const AccountClientContext = createContext<AccountClient | null>(null);
@@ -26,6 +27,10 @@ export function useWriteQueue(): WriteQueue {
   return useRequiredContext(AccountClientContext, 'AccountClientContext').writeQueue;
 }
 
+export function usePlanRefusals(): PlanRefusals {
+  return useRequiredContext(AccountClientContext, 'AccountClientContext').planRefusals;
+}
+
 export function usePendingWrites(): Write[] {
   return useMutationState({
     filters: { mutationKey: WRITE_MUTATION_KEY, status: 'pending' },
@@ -39,4 +44,10 @@ export function useRejectedWrites(): RejectedWrite[] {
     select: ({ mutationId, state }) =>
       ({ id: mutationId, write: state.variables, error: state.error }) as unknown as RejectedWrite,
   });
+}
+
+/** Returns the fields that the server rejected for `url`, for an editor to reopen with. */
+export function useRejectedFields<Body>(url: string): Partial<Body> {
+  const rejectedWrites = useRejectedWrites().filter(({ write }) => write.url === url);
+  return Object.assign({}, ...rejectedWrites.map(({ write }) => write.body));
 }

@@ -1,58 +1,43 @@
-import {
-  onlineManager,
-  type Mutation,
-  type QueryClient,
-  type QueryKey,
-} from '@tanstack/react-query';
+import { onlineManager, type Mutation, type QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
-import { createConnectionError, isApiError } from './api-error';
-import { REQUEST_TIMEOUT_MS } from './http-client';
+import { isApiError, PLAN_REFUSAL_CODE } from './api-error';
+import { OUTAGE_STATUSES } from './reachability';
+import type { Write, WriteError } from './write';
 
-/** An idempotent request. It is stored as JSON until the server accepts it. */
-export interface Write {
-  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
-  url: string;
-  body?: unknown;
-  /** Names the change for the creator if the server rejects it. */
-  label: string;
-  /** Queries to fetch again once the server has answered. */
-  queryKeys: QueryKey[];
-}
+export type { Write };
 
 export interface RejectedWrite {
   id: number;
   write: Write;
-  error: { status: number; code: string; message: string };
+  error: WriteError;
+}
+
+interface WriteEntry {
+  write: Write;
+  /** Null while the write is pending. */
+  error: WriteError | null;
 }
 
 export const WRITE_MUTATION_KEY = ['write'];
 
-/** Statuses that say nothing about the write: no response, signed out, rate limit, outage. */
-const RETRYABLE_STATUSES = [0, 401, 408, 429, 502, 503, 504];
+/** Statuses that say nothing about the write: no response, rate limit, outage. */
+const RETRYABLE_STATUSES = [0, 408, 429, ...OUTAGE_STATUSES];
 const MAX_SERVER_ERROR_RETRIES = 4;
 const MAX_RETRY_DELAY_MS = 15_000;
 
-type WriteMutation = Mutation<unknown, RejectedWrite['error'], Write>;
+type WriteMutation = Mutation<unknown, WriteError, Write>;
 
 /** Sends writes one at a time and in order, across lost connections and restarts. */
 export class WriteQueue {
+  /** Server errors of the write being sent. Failures without a response do not count. */
+  private serverErrorCount = 0;
+
   constructor(
     private readonly queryClient: QueryClient,
-    httpClient: AxiosInstance,
-    signal: AbortSignal,
+    private readonly httpClient: AxiosInstance,
+    private readonly signal: AbortSignal,
   ) {
-    queryClient.setMutationDefaults<unknown, Error, Write>(WRITE_MUTATION_KEY, {
-      scope: { id: 'writes' },
-      networkMode: 'online',
-      gcTime: Infinity,
-      mutationFn: (write) => sendWrite(httpClient, write),
-      retry: (failureCount, error) => !signal.aborted && isRetryable(error, failureCount),
-      retryDelay: (failureCount) => Math.min(500 * 2 ** failureCount, MAX_RETRY_DELAY_MS),
-      onSettled: (_data, _error, write) => {
-        for (const queryKey of write.queryKeys) void queryClient.invalidateQueries({ queryKey });
-      },
-    });
     queryClient.getMutationCache().subscribe((event) => {
       const isAccepted = event.type === 'updated' && event.action.type === 'success';
       if (isAccepted && this.findMutations().includes(event.mutation)) {
@@ -67,17 +52,32 @@ export class WriteQueue {
       // A response that is already on its way predates the write.
       void this.queryClient.cancelQueries({ queryKey, predicate: hasData });
     }
-    const mutation = this.queryClient
-      .getMutationCache()
-      .build(this.queryClient, { mutationKey: WRITE_MUTATION_KEY });
     // A rejection stays in the cache, where `getRejected` finds it.
-    mutation.execute(write).catch(() => undefined);
+    this.buildMutation(write)
+      .execute(write)
+      .catch(() => undefined);
+    for (const rejected of this.getRejected()) {
+      if (isDeletionOfParent(write, rejected.write)) this.dismiss(rejected);
+    }
   }
 
-  /** Starts the writes restored from storage, including one that was in flight at exit. */
-  resume(): void {
-    for (const mutation of this.findMutations('pending'))
-      mutation.continue().catch(() => undefined);
+  /** A write that was refused for lack of a plan is sent again, since one may exist by now. */
+  restore(entries: WriteEntry[]): void {
+    for (const { write, error } of entries) {
+      if (error === null || error.code === PLAN_REFUSAL_CODE) this.enqueue(write);
+      else this.buildMutation(write, error);
+    }
+  }
+
+  subscribe(listener: () => void): () => void {
+    return this.queryClient.getMutationCache().subscribe(listener);
+  }
+
+  /** Returns the pending and the rejected writes, oldest first. */
+  getEntries(): WriteEntry[] {
+    return this.findMutations().flatMap(({ state: { status, variables, error } }) =>
+      variables && status !== 'success' ? { write: variables, error } : [],
+    );
   }
 
   getPending(): Write[] {
@@ -96,27 +96,55 @@ export class WriteQueue {
   }
 
   retry(rejectedWrite: RejectedWrite): void {
-    this.dismiss(rejectedWrite);
     this.enqueue(rejectedWrite.write);
+    this.dismiss(rejectedWrite);
   }
 
-  /** Resolves when no write is pending. Rejects if the writes cannot be sent in time. */
-  async waitUntilIdle(): Promise<void> {
-    if (this.getPending().length === 0) return;
-    if (!onlineManager.isOnline()) throw createConnectionError('network');
+  private buildMutation(write: Write, error?: WriteError): WriteMutation {
+    const { queryClient } = this;
+    return queryClient.getMutationCache().build<unknown, WriteError, Write, unknown>(
+      queryClient,
+      {
+        mutationKey: WRITE_MUTATION_KEY,
+        scope: { id: 'writes' },
+        networkMode: 'online',
+        gcTime: Infinity,
+        mutationFn: () => this.sendWrite(write),
+        retry: (_failureCount, failure) => this.shouldRetry(write, failure),
+        retryDelay: (failureCount) => Math.min(500 * 2 ** failureCount, MAX_RETRY_DELAY_MS),
+        onSettled: () => {
+          this.serverErrorCount = 0;
+          for (const queryKey of write.queryKeys) void queryClient.invalidateQueries({ queryKey });
+        },
+      },
+      error && createRejectedState(write, error),
+    );
+  }
 
-    await new Promise<void>((resolve, reject) => {
-      const timer = setTimeout(() => {
-        unsubscribe();
-        reject(createConnectionError('timeout'));
-      }, REQUEST_TIMEOUT_MS);
-      const unsubscribe = this.queryClient.getMutationCache().subscribe(() => {
-        if (this.getPending().length > 0) return;
-        clearTimeout(timer);
-        unsubscribe();
-        resolve();
-      });
-    });
+  private async sendWrite(write: Write): Promise<void> {
+    const { method, url, body } = write;
+    if (this.isParentBeingDeleted(write)) return;
+    try {
+      await this.httpClient.request({ method, url, data: body });
+    } catch (error) {
+      const isObsolete =
+        isApiError(error, 'take_deleted') ||
+        (method === 'DELETE' && isApiError(error, 'not_found')) ||
+        this.isParentBeingDeleted(write);
+      if (!isObsolete) throw error;
+    }
+  }
+
+  private shouldRetry(write: Write, error: unknown): boolean {
+    if (this.signal.aborted || !isApiError(error)) return false;
+    const isRetryable = RETRYABLE_STATUSES.includes(error.status);
+    if (write.isSingleAttempt) return isRetryable && !onlineManager.isOnline();
+    if (isRetryable) return true;
+    return error.status >= 500 && ++this.serverErrorCount <= MAX_SERVER_ERROR_RETRIES;
+  }
+
+  private isParentBeingDeleted(write: Write): boolean {
+    return this.getPending().some((pendingWrite) => isDeletionOfParent(pendingWrite, write));
   }
 
   private findMutations(status?: 'pending' | 'error'): WriteMutation[] {
@@ -125,21 +153,24 @@ export class WriteQueue {
   }
 }
 
+function isDeletionOfParent({ method, url }: Write, child: Write): boolean {
+  return method === 'DELETE' && url === child.parentUrl;
+}
+
 function hasData(query: { state: { data: unknown } }): boolean {
   return query.state.data !== undefined;
 }
 
-async function sendWrite(httpClient: AxiosInstance, { method, url, body }: Write): Promise<void> {
-  try {
-    await httpClient.request({ method, url, data: body });
-  } catch (error) {
-    const isAlreadyDeleted = method === 'DELETE' && isApiError(error, 'not_found');
-    if (!isAlreadyDeleted) throw error;
-  }
-}
-
-function isRetryable(error: Error, failureCount: number): boolean {
-  if (!isApiError(error)) return false;
-  if (RETRYABLE_STATUSES.includes(error.status)) return true;
-  return error.status >= 500 && failureCount < MAX_SERVER_ERROR_RETRIES;
+function createRejectedState(write: Write, error: WriteError): WriteMutation['state'] {
+  return {
+    status: 'error',
+    variables: write,
+    error,
+    failureReason: error,
+    failureCount: 1,
+    isPaused: false,
+    submittedAt: 0,
+    context: undefined,
+    data: undefined,
+  };
 }

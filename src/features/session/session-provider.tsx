@@ -33,7 +33,12 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
 
   const setSession = useCallback(
     async (nextSession: Session | null) => {
-      await saveSession(secureStore, nextSession);
+      try {
+        await saveSession(secureStore, nextSession);
+      } catch (error) {
+        // A token that cannot be removed must not keep the phone signed in.
+        if (nextSession !== null) throw error;
+      }
       setLoadedSession(nextSession);
     },
     [secureStore],

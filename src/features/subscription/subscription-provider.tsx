@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
   useEffect,
@@ -7,15 +6,12 @@ import {
   type ReactElement,
 } from 'react';
 
-import { isApiError } from '@/api/api-error';
 import type { Entitlement } from '@/api/generated/types.gen';
-import { useWriteQueue } from '@/api/use-api';
+import { usePlanRefusals } from '@/api/use-api';
 import { useRequiredContext } from '@/utils/use-required-context';
 
 import { useEntitlementQuery, useUnfinishedPurchaseReports } from './subscription-queries';
 import { useEntitlementValidity } from './use-entitlement-validity';
-
-const REFUSAL_CODE = 'subscription_required';
 
 /** `unverified`: the server cannot be reached, and no cached answer counts. */
 export type Access = 'checking' | 'granted' | 'denied' | 'unverified';
@@ -32,6 +28,7 @@ const EntitlementContext = createContext<EntitlementState | null>(null);
 
 export function SubscriptionProvider({ children }: PropsWithChildren): ReactElement {
   const { data: entitlement, error, fetchStatus, refetch } = useEntitlementQuery();
+  const planRefusals = usePlanRefusals();
   const isValid = useEntitlementValidity(entitlement);
   const access = getAccess(entitlement, isValid, fetchStatus === 'fetching');
   const isOutdated = entitlement?.active === true && isValid === false;
@@ -40,7 +37,10 @@ export function SubscriptionProvider({ children }: PropsWithChildren): ReactElem
     if (isOutdated) void refetch({ cancelRefetch: false });
   }, [isOutdated, refetch]);
   useUnfinishedPurchaseReports();
-  useRefusedRequestRetries(access === 'granted' ? entitlement : undefined);
+  // `entitlement` changes with each response, so every confirmation of a plan retries.
+  useEffect(() => {
+    if (access === 'granted') planRefusals.retryAll();
+  }, [access, entitlement, planRefusals]);
 
   const state = useMemo(
     () => ({ access, entitlement, error, refetch: () => void refetch() }),
@@ -67,20 +67,4 @@ function getAccess(
   if (entitlement && isValid === undefined) return 'checking';
   if (isValid) return 'granted';
   return isFetching ? 'checking' : 'unverified';
-}
-
-/** Repeats what the server refused for lack of a plan, each time it confirms that there is one. */
-function useRefusedRequestRetries(activeEntitlement: Entitlement | undefined): void {
-  const queryClient = useQueryClient();
-  const writeQueue = useWriteQueue();
-
-  useEffect(() => {
-    if (!activeEntitlement) return;
-    for (const rejectedWrite of writeQueue.getRejected()) {
-      if (rejectedWrite.error.code === REFUSAL_CODE) writeQueue.retry(rejectedWrite);
-    }
-    void queryClient.invalidateQueries({
-      predicate: (query) => isApiError(query.state.error, REFUSAL_CODE),
-    });
-  }, [activeEntitlement, queryClient, writeQueue]);
 }
