@@ -52,8 +52,9 @@ test('acceptance 7: each word is highlighted in time with the speech, and cuts a
   await page.getByRole('radio', { name: 'Clean' }).click();
   await expect.poll(async () => (await getTake(account, takeId)).captionStyle).toBe('clean');
   const { transcript, cuts } = await getTake(account, takeId);
+  // A new take plays by itself. Opening Cover pauses it at 1 s, wherever it has got to.
+  await page.getByRole('tab', { name: 'Cover' }).click();
   await page.getByRole('tab', { name: 'Words' }).click();
-  await page.getByRole('button', { name: transcript[0]!.text, exact: true }).first().click();
 
   const [samples] = await Promise.all([
     samplePlayback(page),

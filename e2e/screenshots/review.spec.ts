@@ -71,7 +71,7 @@ test('Review without a transcript', async ({ page, signIn }) => {
 
   await answerTranscription(page, 'failed');
   await setDevSettings(page, { offline: false });
-  await expect(page.getByText('We couldn’t transcribe this')).toBeVisible();
+  await expect(page.getByText('Transcription failed')).toBeVisible();
   await captureScreen(page, 'review-failed');
 
   await answerTranscription(page, 'ready');

@@ -47,7 +47,7 @@ export function AutoEditPanel({ take, playback, onEdit }: AutoEditPanelProps): R
     const title = t('panels.autoEdit');
     if (cuts.length === 0) return { title, detail: t('autoEdit.nothingToCut') };
     if (appliedCuts.length === 0) return { title, detail: t('autoEdit.allRestored') };
-    if (!autoEditOn) return { title, detail: t('autoEdit.offer', { count: savedSeconds, counts }) };
+    if (!autoEditOn) return { title, detail: t('autoEdit.offer', { count: savedSeconds }) };
     return {
       title: t('autoEdit.saved', { count: savedSeconds }),
       detail: t('autoEdit.summary', {
@@ -98,7 +98,9 @@ export function AutoEditPanel({ take, playback, onEdit }: AutoEditPanelProps): R
         </ScrollView>
       ) : (
         <Text variant="footnote" color="textSecondary" style={styles.explanation}>
-          {t(cuts.length > 0 ? 'autoEdit.explanation' : 'autoEdit.markFillers')}
+          {appliedCuts.length > 0
+            ? t('autoEdit.explanation', { counts })
+            : t('autoEdit.markFillers')}
         </Text>
       )}
     </>
@@ -108,5 +110,5 @@ export function AutoEditPanel({ take, playback, onEdit }: AutoEditPanelProps): R
 const styles = StyleSheet.create({
   chipList: { flexGrow: 0 },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  explanation: { minHeight: 44, paddingHorizontal: SPACING.lg },
+  explanation: { paddingHorizontal: SPACING.lg },
 });

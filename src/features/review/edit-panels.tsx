@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Range } from '@/api/generated/types.gen';
+import type { Range, Word } from '@/api/generated/types.gen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { getRetainedRanges } from '@/features/editing/time-mapping';
 import type { LocalTake, TakeEdit } from '@/features/takes/take-record';
@@ -46,7 +46,7 @@ interface EditPanelsProps {
   availableHeight: number;
   onPanelChange(panel: Panel): void;
   onEdit: EditHandler;
-  onFixWord(index: number): void;
+  onFixWord(word: Word, index: number): void;
 }
 
 export function EditPanels({

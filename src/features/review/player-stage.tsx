@@ -1,11 +1,9 @@
 import { VideoView, type VideoPlayer } from 'expo-video';
-import Play from 'lucide-react-native/icons/play';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Glass } from '@/components/glass';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { CaptionOverlay } from '@/features/captions/caption-overlay';
@@ -13,9 +11,12 @@ import type { CaptionPage } from '@/features/captions/caption-page';
 import type { CaptionStyle } from '@/features/captions/presets';
 import { VIDEO_COLORS } from '@/theme/colors';
 import { RADIUS, SCREEN_MARGIN, SPACING, TOUCH_TARGET } from '@/theme/tokens';
+import { useLayoutSize } from '@/utils/use-layout-size';
 
 import type { Playback } from './playback';
-import { useIsPlaying, usePlaybackValue } from './use-playback';
+
+const ASPECT_RATIO = 9 / 16;
+const CONTROLS_WIDTH = SCREEN_MARGIN + TOUCH_TARGET + SPACING.sm;
 
 interface PlayerStageProps {
   player: VideoPlayer;
@@ -23,6 +24,7 @@ interface PlayerStageProps {
   hasFailed: boolean;
   pages: readonly CaptionPage[];
   captionStyle: CaptionStyle;
+  onPress?(): void;
   /** Controls in the margins beside the video. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -35,14 +37,19 @@ export function PlayerStage({
   hasFailed,
   pages,
   captionStyle,
+  onPress,
   leading,
   trailing,
 }: PlayerStageProps): ReactElement {
   const { t } = useTranslation('review');
+  const [size, handleLayout] = useLayoutSize();
+  const maxWidth = size.width - 2 * (leading ? CONTROLS_WIDTH : SCREEN_MARGIN);
+  const maxHeight = maxWidth > 0 ? maxWidth / ASPECT_RATIO : undefined;
+
   return (
-    <View style={styles.stage}>
+    <View onLayout={handleLayout} style={styles.stage}>
       <View style={styles.frameArea}>
-        <View style={styles.frame}>
+        <View style={[styles.frame, { maxHeight }]}>
           <VideoView
             player={player}
             nativeControls={false}
@@ -64,9 +71,7 @@ export function PlayerStage({
             </View>
           ) : (
             // Screen readers use the timeline's button instead.
-            <Pressable aria-hidden onPress={() => playback.togglePlaying()} style={styles.overlay}>
-              <PlayHint playback={playback} />
-            </Pressable>
+            <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={styles.overlay} />
           )}
         </View>
       </View>
@@ -76,24 +81,12 @@ export function PlayerStage({
   );
 }
 
-/** Shows only before the first play, so that it never hides a frame being inspected. */
-function PlayHint({ playback }: { playback: Playback }): ReactElement | null {
-  const isPlaying = useIsPlaying(playback);
-  const isAtStart = usePlaybackValue(playback, (timeMs) => timeMs === 0);
-  if (isPlaying || !isAtStart) return null;
-  return (
-    <Glass style={styles.playHint}>
-      <Icon icon={Play} color="onAccent" filled />
-    </Glass>
-  );
-}
-
 const styles = StyleSheet.create({
   stage: { flex: 1 },
-  frameArea: { position: 'absolute', inset: 0, alignItems: 'center' },
+  frameArea: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   frame: {
     height: '100%',
-    aspectRatio: 9 / 16,
+    aspectRatio: ASPECT_RATIO,
     overflow: 'hidden',
     borderRadius: RADIUS.button,
     backgroundColor: VIDEO_COLORS.background,
@@ -106,13 +99,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     padding: SPACING.sm,
-  },
-  playHint: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
   },
   controls: { position: 'absolute', bottom: 0, gap: SPACING.sm },
   leading: { left: SCREEN_MARGIN },

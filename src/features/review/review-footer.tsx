@@ -54,7 +54,6 @@ export function ReviewFooter({
         variant="secondary"
         icon={ShieldCheck}
         label={t('brandCheck')}
-        disabled={take.status !== 'ready'}
         onPress={() => openSheet('brandCheck')}
         style={styles.button}
       />

@@ -8,6 +8,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Word } from '@/api/generated/types.gen';
 import { Banner } from '@/components/banner';
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
@@ -42,7 +43,7 @@ export function TakeEditor({ take, uri }: { take: LocalTake; uri: string }): Rea
   const [size, handleLayout] = useLayoutSize();
   const [panel, setPanel] = useState<Panel>('autoEdit');
   const [isExpanded, setIsExpanded] = useState(false);
-  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const [editedWord, setEditedWord] = useState<(Word & { index: number }) | null>(null);
   const [autoplay] = useState(() => Date.now() - Date.parse(take.createdAt) < AUTOPLAY_AGE_MS);
   const { applyEdit, undo, redo } = useEditHistory(take, (changes) => setPanel(findPanel(changes)));
 
@@ -57,15 +58,26 @@ export function TakeEditor({ take, uri }: { take: LocalTake; uri: string }): Rea
   );
   const retainedRanges = getRetainedRanges(cuts, durationMs);
   const { player, playback, hasFailed } = usePlayback({ uri, retainedRanges, autoplay });
-  const editedWord = editedIndex === null ? undefined : words[editedIndex];
+  const hasPanels = !editedWord && !isExpanded;
+  // The player then holds the cover's frame, and the filmstrip stands in for the timeline.
+  const isChoosingCover = hasPanels && panel === 'cover';
 
-  function openWordEditor(index: number): void {
+  function pauseAt(timeMs: number): void {
     playback.pause();
-    playback.seek(words[index]?.startMs ?? 0);
-    setEditedIndex(index);
+    playback.seek(timeMs);
   }
 
-  const closeWordEditor = () => setEditedIndex(null);
+  function openWordEditor(word: Word, index: number): void {
+    pauseAt(word.startMs);
+    setEditedWord({ ...word, index });
+  }
+
+  function closeWordEditor(): void {
+    // The transcript reopens at the position of playback.
+    if (editedWord) pauseAt(editedWord.startMs);
+    setEditedWord(null);
+  }
+
   const editorHeader = (
     <ScreenHeader
       title={t('editor.title')}
@@ -104,33 +116,40 @@ export function TakeEditor({ take, uri }: { take: LocalTake; uri: string }): Rea
         )}
         <PlayerStage
           {...{ player, playback, hasFailed, pages, captionStyle }}
-          leading={!editedWord && expandButton}
-          trailing={!editedWord && !isExpanded && historyButtons}
+          onPress={isChoosingCover ? undefined : () => playback.togglePlaying()}
+          leading={hasPanels && expandButton}
+          trailing={hasPanels && historyButtons}
         />
-        {editedWord && editedIndex !== null && (
+        {editedWord ? (
           <WordEditor
             words={words}
-            index={editedIndex}
+            index={editedWord.index}
             onListen={() =>
               playback.previewOriginal(padRange(editedWord, WORD_CONTEXT_MS, durationMs))
             }
             onSave={(nextWords) => applyEdit({ words: nextWords })}
             onClose={closeWordEditor}
           />
+        ) : (
+          <View style={styles.section}>
+            {!isChoosingCover && (
+              <Timeline
+                {...{ playback, cuts, durationMs }}
+                levels={take.levels}
+                trailing={isExpanded && expandButton}
+              />
+            )}
+            {!isExpanded && (
+              <EditPanels
+                {...{ take, cuts, playback, panel }}
+                availableHeight={size.height}
+                onPanelChange={setPanel}
+                onEdit={applyEdit}
+                onFixWord={openWordEditor}
+              />
+            )}
+          </View>
         )}
-        {/* Hidden rather than unmounted, so that the transcript keeps its position and selection. */}
-        <View style={[styles.section, editedWord && styles.hidden]}>
-          <Timeline playback={playback} levels={take.levels} cuts={cuts} durationMs={durationMs} />
-          {!isExpanded && (
-            <EditPanels
-              {...{ take, cuts, playback, panel }}
-              availableHeight={size.height}
-              onPanelChange={setPanel}
-              onEdit={applyEdit}
-              onFixWord={openWordEditor}
-            />
-          )}
-        </View>
       </View>
     </Screen>
   );
@@ -139,5 +158,4 @@ export function TakeEditor({ take, uri }: { take: LocalTake; uri: string }): Rea
 const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.md },
   section: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
-  hidden: { display: 'none' },
 });

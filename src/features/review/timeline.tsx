@@ -1,6 +1,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -28,10 +28,17 @@ interface TimelineProps {
   levels: readonly number[];
   cuts: readonly Range[];
   durationMs: number;
+  trailing?: ReactNode;
 }
 
 /** The waveform spans the whole recording, while the times beside it are those of the output. */
-export function Timeline({ playback, levels, cuts, durationMs }: TimelineProps): ReactElement {
+export function Timeline({
+  playback,
+  levels,
+  cuts,
+  durationMs,
+  trailing,
+}: TimelineProps): ReactElement {
   const { t } = useTranslation('review');
   const colors = useColors();
   const [size, handleLayout] = useLayoutSize();
@@ -73,6 +80,7 @@ export function Timeline({ playback, levels, cuts, durationMs }: TimelineProps):
           {outputDuration}
         </Text>
       </View>
+      {trailing}
     </View>
   );
 }

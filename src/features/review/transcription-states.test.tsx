@@ -75,7 +75,7 @@ it('waits for a connection, and then transcribes', async () => {
 it('offers to try again when the audio never arrived', async () => {
   overrideUpload(loseResponse, 'recorded');
   await renderApp(device, REVIEW_URL);
-  expect(screen.getByText('We couldn’t transcribe this')).toBeVisible();
+  expect(screen.getByText('Transcription failed')).toBeVisible();
 
   overrideUpload(() => ({ ...NO_WORDS, status: 'ready' }));
   await pressButton('Try again');

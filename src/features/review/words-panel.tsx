@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scissors from 'lucide-react-native/icons/scissors';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,7 +27,7 @@ interface WordsPanelProps {
   cuts: readonly Range[];
   playback: Playback;
   onEdit: EditHandler;
-  onFixWord(index: number): void;
+  onFixWord(word: Word, index: number): void;
 }
 
 export function WordsPanel({
@@ -39,10 +39,16 @@ export function WordsPanel({
 }: WordsPanelProps): ReactElement {
   const { t } = useTranslation('review');
   const colors = useColors();
-  const rows = groupIntoRows(words);
-  const { listRef, initialRowIndex, suspendFollowing } = useFollowingList(rows, playback);
+  const rows = useMemo(() => groupIntoRows(words), [words]);
   // A start time still names the same word after an undo has shifted the indexes.
   const [selectedStartMs, setSelectedStartMs] = useState<number | null>(null);
+  // The toolbar must not act on a word that has scrolled out of view.
+  const clearSelection = useCallback(() => setSelectedStartMs(null), []);
+  const { listRef, initialRowIndex, suspendFollowing } = useFollowingList(
+    rows,
+    playback,
+    clearSelection,
+  );
   const selectedIndex = words.findIndex((word) => word.startMs === selectedStartMs);
   const selectedWord = words[selectedIndex];
 
@@ -50,7 +56,7 @@ export function WordsPanel({
     suspendFollowing();
     setSelectedStartMs(word.startMs);
     playback.seek(word.startMs);
-    if (index === selectedIndex) onFixWord(index);
+    if (index === selectedIndex) onFixWord(word, index);
   }
 
   function renderRow({ item: row }: { item: TranscriptRow }): ReactElement {
@@ -97,7 +103,7 @@ export function WordsPanel({
               variant="plain"
               icon={Pencil}
               label={t('words.fix')}
-              onPress={() => onFixWord(selectedIndex)}
+              onPress={() => onFixWord(selectedWord, selectedIndex)}
               style={styles.action}
             />
             <Button
@@ -120,7 +126,7 @@ export function WordsPanel({
 }
 
 /** Scrolls the list to the row that is playing, without a render. */
-function useFollowingList(rows: TranscriptRow[], playback: Playback) {
+function useFollowingList(rows: TranscriptRow[], playback: Playback, onFollow: () => void) {
   const listRef = useRef<FlashListRef<TranscriptRow>>(null);
   const [initialRowIndex] = useState(() => findRowIndex(rows, playback.getTimeMs()));
   const followedIndexRef = useRef<number | null>(initialRowIndex);
@@ -133,9 +139,10 @@ function useFollowingList(rows: TranscriptRow[], playback: Playback) {
         const isSuspended = Date.now() - touchedAtMsRef.current < FOLLOW_DELAY_MS;
         if (isSuspended || index === followedIndexRef.current) return;
         followedIndexRef.current = index;
+        if (playback.getIsPlaying()) onFollow();
         void listRef.current?.scrollToIndex({ index, animated: true, viewPosition: 0.3 });
       }),
-    [playback, rows],
+    [playback, rows, onFollow],
   );
 
   function suspendFollowing(): void {

@@ -43,6 +43,7 @@ export class TakeStore {
 
   private readonly files: TakeFiles;
   private readonly syncTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  private isOpen = false;
   private loading: Promise<void> = Promise.resolve();
   private previousFileOperation: Promise<void> = Promise.resolve();
   private previousCoverUpdate: Promise<void> = Promise.resolve();
@@ -53,6 +54,7 @@ export class TakeStore {
 
   /** Reads the takes, and resumes what the last run left unfinished. */
   open(): void {
+    this.isOpen = true;
     this.loading = this.loadTakes()
       .catch(this.reportError)
       .then(() => this.state.setState({ isLoaded: true }));
@@ -60,6 +62,7 @@ export class TakeStore {
 
   /** Forgets every take, so that work which ends after sign-out changes nothing. */
   close(): void {
+    this.isOpen = false;
     this.syncTimers.forEach((timer) => clearTimeout(timer));
     this.state.setState({ takes: new Map(), isLoaded: false });
   }
@@ -150,6 +153,7 @@ export class TakeStore {
     const results = await Promise.all(
       ids.map((id) => this.files.readTake(id).catch(this.reportError)),
     );
+    if (!this.isOpen) return;
     const takes = results.flatMap((take) => take ?? []);
     takes.filter((take) => take.status === 'recorded').forEach((take) => this.sendCreation(take));
     this.state.setState({ takes: new Map(takes.map((take) => [take.id, take])) });
