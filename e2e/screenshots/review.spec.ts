@@ -1,6 +1,6 @@
+import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/capture-screen';
 import { expect, setDevSettings, test } from '../support/fixtures';

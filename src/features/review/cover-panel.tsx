@@ -45,10 +45,7 @@ export function CoverPanel({
   const trackWidth = Math.max(size.width - WINDOW_WIDTH, 0);
   const windowLeft = (windowTimeMs / take.durationMs) * trackWidth;
 
-  useEffect(() => {
-    playback.pause();
-    playback.seek(frameTimeMs);
-  }, [playback, frameTimeMs]);
+  useEffect(() => playback.pauseAt(frameTimeMs), [playback, frameTimeMs]);
 
   function chooseCover(timeMs: number): void {
     setDraggedTimeMs(null);

@@ -71,6 +71,11 @@ export class Playback implements PlaybackClock {
     this.notifyListeners();
   }
 
+  pauseAt(timeMs: number): void {
+    this.pause();
+    this.seek(timeMs);
+  }
+
   togglePlaying(): void {
     if (this.isPlaying) this.pause();
     else this.play();

@@ -11,6 +11,7 @@ import type { CaptionPage } from '@/features/captions/caption-page';
 import type { CaptionStyle } from '@/features/captions/presets';
 import { VIDEO_COLORS } from '@/theme/colors';
 import { RADIUS, SCREEN_MARGIN, SPACING, TOUCH_TARGET } from '@/theme/tokens';
+import { useColors } from '@/theme/use-colors';
 import { useLayoutSize } from '@/utils/use-layout-size';
 
 import type { Playback } from './playback';
@@ -42,6 +43,7 @@ export function PlayerStage({
   trailing,
 }: PlayerStageProps): ReactElement {
   const { t } = useTranslation('review');
+  const backgroundColor = useColors().surface;
   const [size, handleLayout] = useLayoutSize();
   const maxWidth = size.width - 2 * (leading ? CONTROLS_WIDTH : SCREEN_MARGIN);
   const maxHeight = maxWidth > 0 ? maxWidth / ASPECT_RATIO : undefined;
@@ -49,7 +51,7 @@ export function PlayerStage({
   return (
     <View onLayout={handleLayout} style={styles.stage}>
       <View style={styles.frameArea}>
-        <View style={[styles.frame, { maxHeight }]}>
+        <View style={[styles.frame, { maxHeight, backgroundColor }]}>
           <VideoView
             player={player}
             nativeControls={false}
@@ -63,7 +65,7 @@ export function PlayerStage({
           />
           <CaptionOverlay pages={pages} style={captionStyle} clock={playback} />
           {hasFailed ? (
-            <View role="alert" style={styles.overlay}>
+            <View role="alert" style={[styles.overlay, styles.failure]}>
               <Icon icon={VideoOff} color="onAccent" />
               <Text variant="footnote" color="onAccent" centered>
                 {t('player.failed')}
@@ -89,7 +91,6 @@ const styles = StyleSheet.create({
     aspectRatio: ASPECT_RATIO,
     overflow: 'hidden',
     borderRadius: RADIUS.button,
-    backgroundColor: VIDEO_COLORS.background,
   },
   video: { position: 'absolute', width: '100%', height: '100%' },
   overlay: {
@@ -100,6 +101,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.sm,
   },
+  failure: { backgroundColor: VIDEO_COLORS.background },
   controls: { position: 'absolute', bottom: 0, gap: SPACING.sm },
   leading: { left: SCREEN_MARGIN },
   trailing: { right: SCREEN_MARGIN },

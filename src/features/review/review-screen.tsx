@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EditGuard } from '@/features/posts/edit-guard';
+import { useSchedulePreload } from '@/features/schedule/use-schedule-preload';
 import { useFileUri } from '@/features/takes/use-file-uri';
 import { useAreTakesLoaded, useLocalTake } from '@/features/takes/use-takes';
 
@@ -14,6 +15,7 @@ export function ReviewScreen(): ReactElement {
   const areTakesLoaded = useAreTakesLoaded();
   const take = useLocalTake(id);
   const uri = useFileUri(take?.videoPath ?? null);
+  useSchedulePreload();
 
   if (areTakesLoaded && !take) return <RemoteTake id={id} />;
   if (!take || !uri) return <ReviewSkeleton />;

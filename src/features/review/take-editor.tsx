@@ -62,19 +62,14 @@ export function TakeEditor({ take, uri }: { take: LocalTake; uri: string }): Rea
   // The player then holds the cover's frame, and the filmstrip stands in for the timeline.
   const isChoosingCover = hasPanels && panel === 'cover';
 
-  function pauseAt(timeMs: number): void {
-    playback.pause();
-    playback.seek(timeMs);
-  }
-
   function openWordEditor(word: Word, index: number): void {
-    pauseAt(word.startMs);
+    playback.pauseAt(word.startMs);
     setEditedWord({ ...word, index });
   }
 
   function closeWordEditor(): void {
     // The transcript reopens at the position of playback.
-    if (editedWord) pauseAt(editedWord.startMs);
+    if (editedWord) playback.pauseAt(editedWord.startMs);
     setEditedWord(null);
   }
 

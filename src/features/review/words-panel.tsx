@@ -55,7 +55,7 @@ export function WordsPanel({
   function selectWord(word: Word, index: number): void {
     suspendFollowing();
     setSelectedStartMs(word.startMs);
-    playback.seek(word.startMs);
+    playback.pauseAt(word.startMs);
     if (index === selectedIndex) onFixWord(word, index);
   }
 
