@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
+import { useAnnouncement } from '@/utils/use-announcement';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -40,6 +41,7 @@ export function Banner({
   const { t } = useTranslation();
   const colors = useColors();
   const { background, foreground } = TONES[tone];
+  useAnnouncement(tone === 'error' || tone === 'warning' ? message : null);
 
   return (
     <View

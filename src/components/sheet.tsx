@@ -3,15 +3,17 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/tokens';
 import { ForcedDarkContext, useColors } from '@/theme/use-colors';
 
+import { SheetContainer } from './sheet-provider';
 import { Text } from './text';
 
 /** Clears the tallest status bar. The library reads it once, so it is not the live inset. */
@@ -36,8 +38,10 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactEl
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
     isPresentedRef.current = isOpen;
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
+    if (!isOpen) return void modalRef.current?.dismiss();
+    // The keyboard would cover the sheet.
+    Keyboard.dismiss();
+    modalRef.current?.present();
   }, [isOpen]);
 
   useEffect(() => {
@@ -62,7 +66,9 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactEl
       stackBehavior="push"
       topInset={TOP_INSET}
       onDismiss={handleDismiss}
+      containerComponent={SheetContainer}
       backdropComponent={Backdrop}
+      backgroundComponent={Background}
       backgroundStyle={{ backgroundColor: colors.sheet, borderRadius: RADIUS.sheet }}
       handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}>
       <ForcedDarkContext value={isForcedDark}>
@@ -99,7 +105,13 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+/** The library's background is an element that screen readers announce as "adjustable". */
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
 const styles = StyleSheet.create({
+  background: { pointerEvents: 'none' },
   handle: { width: 36, height: 5 },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
 });

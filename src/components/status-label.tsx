@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
+import { useAnnouncement } from '@/utils/use-announcement';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -21,6 +22,7 @@ export function StatusLabel({
   color = 'textSecondary',
   role,
 }: StatusLabelProps): ReactElement {
+  useAnnouncement(role === 'alert' ? label : null);
   return (
     <View role={role} aria-live={role && 'polite'} style={styles.row}>
       <View style={styles.icon}>
