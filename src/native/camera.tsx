@@ -1,14 +1,12 @@
-import { setAudioModeAsync } from 'expo-audio';
 import { useEffect, useImperativeHandle, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera as CameraView,
+  CommonDynamicRanges,
   CommonResolutions,
   useVideoOutput,
   VisionCamera,
-  type CameraVideoOutput,
   type PermissionStatus as NativePermissionStatus,
-  type RecordingFinishedReason,
 } from 'react-native-vision-camera';
 
 import type {
@@ -16,28 +14,19 @@ import type {
   CameraPermissions,
   CameraPreviewProps,
   PermissionStatus,
-  Recording,
-  RecordingLimits,
-  RecordingResult,
 } from '@/services/camera';
+
+import { setRecordingAudioMode, startRecording } from './recording';
 
 /** 180 s at this rate is 180 MB, well under the 300 MB upload limit. */
 const TARGET_BIT_RATE = 8_000_000;
-const CONSTRAINTS = [{ fps: 30 }];
-/** Stopping a recorder before it has received its first frames never completes. */
-const MIN_CAPTURE_DURATION_MS = 350;
+const FRAMES_PER_SECOND = 30;
 
 const PERMISSION_STATUSES: Record<NativePermissionStatus, PermissionStatus> = {
   authorized: 'granted',
   'not-determined': 'undetermined',
   denied: 'denied',
   restricted: 'denied',
-};
-
-const END_REASONS: Record<RecordingFinishedReason, RecordingResult['endReason']> = {
-  stopped: 'stopped',
-  'max-duration-reached': 'max-duration',
-  'max-file-size-reached': 'max-size',
 };
 
 export function createNativeCamera(): Camera {
@@ -93,55 +82,21 @@ function NativeCameraPreview({
       device={position}
       isActive={isActive}
       outputs={[videoOutput]}
-      constraints={CONSTRAINTS}
+      // Without the bias, the preview's comes first, and on iOS it asks for the screen's size,
+      // which is above 1080p. H.264 needs an 8-bit format.
+      constraints={[
+        { resolutionBias: videoOutput },
+        { videoDynamicRange: CommonDynamicRanges.ANY_SDR },
+        { fps: FRAMES_PER_SECOND },
+      ]}
       orientationSource="interface"
       resizeMode="cover"
+      // Android's default surface does not follow the screen's transition.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
       onStarted={onReady}
       onInterruptionStarted={onInterruption}
       onError={onError}
     />
   );
-}
-
-/** A video player switches the shared audio session to playback, which silences the microphone. */
-function setRecordingAudioMode(allowsRecording: boolean): Promise<void> {
-  return setAudioModeAsync({
-    allowsRecording,
-    playsInSilentMode: true,
-    interruptionMode: 'doNotMix',
-  });
-}
-
-async function startRecording(
-  videoOutput: CameraVideoOutput,
-  limits: RecordingLimits,
-): Promise<Recording> {
-  await setRecordingAudioMode(true);
-  // iOS returns to HEVC after each session configuration, and must not be changed during capture.
-  await videoOutput.setOutputSettings({ codec: 'h264' });
-  const recorder = await videoOutput.createRecorder({
-    maxDuration: limits.maxDurationMs / 1000,
-    maxFileSize: limits.maxSizeBytes,
-  });
-
-  let resolveResult: (result: RecordingResult) => void;
-  const result = new Promise<RecordingResult>((resolve) => (resolveResult = resolve));
-  const endRecording = (uri: string, endReason: RecordingResult['endReason']) =>
-    resolveResult({ uri, extension: uri.slice(uri.lastIndexOf('.') + 1), endReason });
-
-  await recorder.startRecording(
-    (filePath, reason) => endRecording(filePath, END_REASONS[reason]),
-    // After an interruption, iOS reports an error although the file is usually playable.
-    () => endRecording(recorder.filePath, 'error'),
-  );
-  const captureStart = new Promise((resolve) => setTimeout(resolve, MIN_CAPTURE_DURATION_MS));
-
-  return {
-    result,
-    async stop() {
-      await captureStart;
-      if (recorder.isRecording) await recorder.stopRecording();
-    },
-  };
 }

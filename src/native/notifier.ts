@@ -10,6 +10,7 @@ import notifee, {
 
 import { i18n } from '@/i18n/i18n';
 import type { Notifier } from '@/services/notifier';
+import { LIGHT_COLORS } from '@/theme/colors';
 import { getNextOccurrence } from '@/utils/get-next-occurrence';
 
 const REMINDER_ID = 'daily-reminder';
@@ -54,7 +55,12 @@ async function scheduleDaily(time: string): Promise<void> {
       id: REMINDER_ID,
       title: i18n.t('reminder:notification.title'),
       body: i18n.t('reminder:notification.body'),
-      android: { channelId, pressAction: { id: 'default' } },
+      android: {
+        channelId,
+        smallIcon: 'notification_icon',
+        color: LIGHT_COLORS.accent,
+        pressAction: { id: 'default' },
+      },
       ios: { sound: 'default' },
     },
     {
