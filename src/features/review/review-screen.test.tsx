@@ -59,7 +59,7 @@ function expectHighlight(text: string) {
 /** The track is 600 points wide, so one point is 100 ms of the take. */
 async function dragSlider(name: string, inset: number, timeMs: number) {
   const layout = { width: 600 + 2 * inset, height: 44 };
-  fireEvent(screen.getByRole('slider', { name }), 'layout', { nativeEvent: { layout } });
+  fireEvent(screen.getByRole('adjustable', { name }), 'layout', { nativeEvent: { layout } });
   await advanceTime(10);
   const x = inset + timeMs / 100;
   act(() => fireGestureHandler(getByGestureTestId(name), [{ x: inset }, { x }, { x }]));

@@ -11,7 +11,7 @@ export function ReviewSkeleton(): ReactElement {
   const { t } = useTranslation(['review', 'common']);
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
-      <View role="progressbar" aria-label={t('common:loading')} style={styles.blocks}>
+      <View accessible role="progressbar" aria-label={t('common:loading')} style={styles.blocks}>
         <Skeleton width={216} height={384} radius={RADIUS.button} />
         <Skeleton height={TOUCH_TARGET} radius={RADIUS.thumbnail} />
         <Skeleton height={TOUCH_TARGET} radius={RADIUS.pill} />

@@ -58,7 +58,8 @@ export function ScrubArea({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // `role="slider"` gives no adjustable trait on iOS.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={durationMs}

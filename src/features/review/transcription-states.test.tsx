@@ -37,7 +37,9 @@ it('plays the take while it is being transcribed', async () => {
   await advanceTime(2000);
 
   expect(screen.getByText('Transcribing your take')).toBeVisible();
-  expect(screen.getByRole('slider', { name: 'Playhead' })).toHaveAccessibilityValue({ now: 2000 });
+  expect(screen.getByRole('adjustable', { name: 'Playhead' })).toHaveAccessibilityValue({
+    now: 2000,
+  });
 });
 
 it('shows the transcript by itself when the job ends after the request', async () => {
