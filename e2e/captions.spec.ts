@@ -17,7 +17,9 @@ test.use({ deviceScaleFactor: 4 });
 
 /** Saves the captioned file, and returns the middle of the time for which it highlights `WORD`. */
 async function saveToGallery(page: Page, path: string): Promise<number> {
-  const uploadRequest = page.waitForRequest((request) => request.method() === 'POST' && request.url().endsWith('/upload'));
+  const uploadRequest = page.waitForRequest(
+    (request) => request.method() === 'POST' && request.url().endsWith('/upload'),
+  );
   const download = page.waitForEvent('download', { timeout: 90_000 });
   await page.getByRole('button', { name: 'Share', exact: true }).click();
   await page.getByRole('button', { name: 'Save to gallery' }).click();
@@ -25,11 +27,16 @@ async function saveToGallery(page: Page, path: string): Promise<number> {
   await expect(page.getByRole('dialog')).toBeHidden();
 
   const { captionPages }: UploadStartRequest = (await uploadRequest).postDataJSON();
-  const word = captionPages.flatMap(({ lines }) => lines.flat()).find(({ text }) => WORD.test(text))!;
+  const word = captionPages
+    .flatMap(({ lines }) => lines.flat())
+    .find(({ text }) => WORD.test(text))!;
   return (word.startMs + word.endMs) / 2;
 }
 
-test('the saved file shows what the preview showed, in each preset', async ({ page, signIn }, testInfo) => {
+test('the saved file shows what the preview showed, in each preset', async ({
+  page,
+  signIn,
+}, testInfo) => {
   await signIn();
   await page.goto('/');
   await recordTake(page, 6);

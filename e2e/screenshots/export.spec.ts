@@ -16,7 +16,10 @@ test('share sheet', async ({ page, signIn }) => {
 
   const merge = page.waitForRequest('**/video-editor/merge');
   let continueMerge: () => Promise<void>;
-  await page.route('**/video-editor/merge', (route) => void (continueMerge = () => route.continue()));
+  await page.route(
+    '**/video-editor/merge',
+    (route) => void (continueMerge = () => route.continue()),
+  );
   await page.route('**/dev/media/**', (route) => route.abort());
   await page.getByRole('button', { name: 'Save to gallery' }).click();
   await merge;

@@ -21,7 +21,9 @@ export function findColorBounds(path: string, color: string, timeMs = 0): Bounds
   const columnCounts = new Uint32Array(width);
   const rowCounts = new Uint32Array(BAND_HEIGHT);
   for (let index = 0; index < width * BAND_HEIGHT; index += 1) {
-    const hasColor = channels.every((value, offset) => Math.abs(pixels.readUInt8(index * 3 + offset) - value) <= COLOR_TOLERANCE);
+    const hasColor = channels.every(
+      (value, offset) => Math.abs(pixels.readUInt8(index * 3 + offset) - value) <= COLOR_TOLERANCE,
+    );
     if (!hasColor) continue;
     columnCounts[index % width]! += 1;
     rowCounts[Math.floor(index / width)]! += 1;

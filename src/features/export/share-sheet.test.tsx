@@ -25,7 +25,9 @@ test('Save to gallery saves the captioned file', async () => {
 
   await pressButton('Save to gallery');
 
-  expect(services.mediaSharing.saveToGallery).toHaveBeenCalledWith(expect.stringContaining('/captioned/'));
+  expect(services.mediaSharing.saveToGallery).toHaveBeenCalledWith(
+    expect.stringContaining('/captioned/'),
+  );
   expect(screen.getByText('Saved to your gallery')).toBeOnTheScreen();
 });
 
@@ -36,7 +38,9 @@ test('offline, Share offers the cut file and says that captions need a connectio
 
   await pressButton('Share');
 
-  expect(device.services.mediaSharing.shareVideo).toHaveBeenCalledWith(expect.stringContaining('/cut/'));
+  expect(device.services.mediaSharing.shareVideo).toHaveBeenCalledWith(
+    expect.stringContaining('/cut/'),
+  );
 });
 
 test('a captioned file that was downloaded before is shared offline', async () => {
@@ -47,7 +51,9 @@ test('a captioned file that was downloaded before is shared offline', async () =
   await pressButton('Share');
   await pressButton('Share');
 
-  expect(device.services.mediaSharing.shareVideo).toHaveBeenCalledWith(expect.stringContaining('/captioned/'));
+  expect(device.services.mediaSharing.shareVideo).toHaveBeenCalledWith(
+    expect.stringContaining('/captioned/'),
+  );
 });
 
 test('with captions off, nothing is uploaded', async () => {
@@ -71,7 +77,9 @@ test('a denied gallery permission leads to Settings', async () => {
 
 test('the upload’s progress is shown', async () => {
   const { services } = await openSheet();
-  services.uploader.uploadFile.mockImplementation(({ onProgress }) => new Promise(() => onProgress(0.62)));
+  services.uploader.uploadFile.mockImplementation(
+    ({ onProgress }) => new Promise(() => onProgress(0.62)),
+  );
 
   await pressButton('Save to gallery');
 
@@ -92,7 +100,9 @@ test('a failed upload can be tried again', async () => {
 
 test('nothing is saved after Cancel', async () => {
   const { services } = await openSheet();
-  services.uploader.uploadFile.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000, 200)));
+  services.uploader.uploadFile.mockImplementation(
+    () => new Promise((resolve) => setTimeout(resolve, 1000, 200)),
+  );
   await pressButton('Save to gallery');
 
   await pressButton('Cancel');
