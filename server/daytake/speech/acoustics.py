@@ -81,7 +81,8 @@ def find_ranges(mask: FrameMask) -> list[Range]:
 def normalize_peak(samples: Samples, peak: float) -> Samples:
     """Scale `samples` so that their 99.9th percentile, which ignores clicks, is `peak`."""
     current_peak = max(float(np.percentile(np.abs(samples), 99.9)), peak / MAX_GAIN)
-    return np.clip(samples * np.float32(peak / current_peak), -1, 1)
+    scaled: Samples = np.clip(samples * np.float32(peak / current_peak), -1, 1)
+    return scaled
 
 
 def measure_voicing(samples: Samples) -> Samples:

@@ -25,7 +25,7 @@ UNKNOWN_WORD, UNKNOWN_PHONES = "_unknown", "+SPN+"
 NON_WORDS = {"<s>", "</s>", "<sil>", "(NULL)", "[NOISE]", "[SPEECH]"}
 PRONUNCIATION_NUMBER = re.compile(r"\(\d+\)$")
 # The weight of the recognizer's log probabilities relative to the acoustic model's.
-RECOGNIZER_WEIGHT = 15
+RECOGNIZER_WEIGHT = 25
 # Pruning halves the time but can lose every complete path, so the second pass has none.
 BEAM_WIDTHS = (1e-100, 0.0)
 

@@ -16,6 +16,8 @@ MIN_VOWEL_MS = 70
 MAX_LEVEL_DROP_DB = 26
 # Detection runs a section at a time, so that recognition starts before it ends.
 SECTION_MS = 20_000
+# The detector has no reset, but silence fades the state that the previous recording left.
+RESET_SAMPLES = [0.0] * 3 * SAMPLE_RATE
 DETECTOR_OPTIONS = {
     "skip_transcription": "true",
     "return_audio_data": "false",
@@ -38,6 +40,7 @@ class SpeechDetector:
         """Yield the ranges with speech, in order."""
         normalized = Signal(normalize_peak(signal.samples, 1.0))
         min_energy_db = float(np.percentile(signal.energy_db, 99)) - MAX_LEVEL_DROP_DB
+        self._transcriber.transcribe_without_streaming(RESET_SAMPLES, SAMPLE_RATE)
         for section in split_at_quiet_points(signal, Range(0, signal.duration_ms), SECTION_MS):
             samples = normalized.get_samples(section).tolist()
             for line in self._transcriber.transcribe_without_streaming(samples, SAMPLE_RATE).lines:

@@ -18,19 +18,20 @@ from daytake.speech.chunks import Chunk, create_chunks
 from daytake.speech.detection import MIN_SPEECH_MS, SpeechDetector
 from daytake.speech.fillers import flag_fillers
 from daytake.speech.moonshine import MoonshineModel
-from daytake.speech.silences import find_silences
+from daytake.speech.silences import find_silences, trim_words
 from daytake.speech.spelling import normalize_spelling
 from daytake.speech.transcript import Transcript, Word
-from daytake.speech.vocabulary import Vocabulary
+from daytake.speech.vocabulary import WordBias, create_term_bias
 
 CHUNK_PEAK = 0.4
+
+# The speech detector's state is process-wide, so a process transcribes one recording at a time.
+_transcription_lock = threading.Lock()
 
 
 class SpeechEngine:
     def __init__(self, model_directory: Path, thread_count: int) -> None:
         self._thread_count = thread_count
-        # The speech detector's state is process-wide, so one recording runs at a time.
-        self._lock = threading.Lock()
         self._detector = SpeechDetector(model_directory)
         self._model = MoonshineModel(model_directory)
         self._language_model = NGramModel.readfile(get_model_path("en-us/en-us.lm.bin"))
@@ -44,21 +45,22 @@ class SpeechEngine:
         signal = Signal(samples)
         if signal.duration_ms < MIN_SPEECH_MS:
             return Transcript(words=[], silences=[], levels=[])
-        vocabulary = Vocabulary(expected_phrases, self.get_log_probability)
+        term_bias = create_term_bias(expected_phrases, self.get_log_probability)
         pending_ranges, speech_ranges = tee(self._detector.detect_speech(signal))
-        with self._lock, ThreadPoolExecutor(self._thread_count) as executor:
+        with _transcription_lock, ThreadPoolExecutor(self._thread_count) as executor:
             words_by_chunk = executor.map(
-                lambda chunk: self._transcribe_chunk(signal, chunk, vocabulary),
+                lambda chunk: self._transcribe_chunk(signal, chunk, term_bias),
                 create_chunks(signal, pending_ranges),
             )
-            words = flag_fillers(signal, [word for words in words_by_chunk for word in words])
-        words = normalize_spelling(words, vocabulary.terms)
+            words = [word for chunk_words in words_by_chunk for word in chunk_words]
+        words = flag_fillers(signal, trim_words(signal, words))
+        words = normalize_spelling(words, term_bias.words)
         silences = find_silences(signal, words, list(speech_ranges))
         return Transcript(words=words, silences=silences, levels=signal.calculate_levels())
 
-    def _transcribe_chunk(self, signal: Signal, chunk: Chunk, vocabulary: Vocabulary) -> list[Word]:
+    def _transcribe_chunk(self, signal: Signal, chunk: Chunk, term_bias: WordBias) -> list[Word]:
         samples = normalize_peak(chunk.get_samples(signal), CHUNK_PEAK)
-        text_scores = search_beam(self._model, samples, vocabulary)
+        text_scores = search_beam(self._model, samples, term_bias)
         words = self._aligner.align_best_text(samples, text_scores) if text_scores else []
         return [chunk.map_to_signal(word) for word in words]
 

@@ -20,7 +20,8 @@ def is_filler_text(text: str) -> bool:
 
 def flag_fillers(signal: Signal, words: list[Word]) -> list[Word]:
     """Flag the fillers that are audible, and drop those that the recognizer imagined."""
-    if not words:
+    # Fillers without any other word are noise that the recognizer took for speech.
+    if all(is_filler_text(word.text) for word in words):
         return []
     speech_level_db = signal.measure_speech_level_db(words)
     return [

@@ -1,5 +1,7 @@
 """Finds dead air. A gap between words is not proof of silence, so the signal decides."""
 
+from dataclasses import replace
+
 import numpy as np
 
 from daytake.speech.acoustics import FRAME_MS, FrameMask, Samples, Signal, find_ranges, get_frames
@@ -9,9 +11,32 @@ MIN_SILENCE_MS = 200
 # A word's soft onset or tail, such as a final "s", can lie this far outside its aligned range.
 MAX_EDGE_MS = 250
 EDGE_MARGIN_DB = 6
+MAX_EDGE_DROP_DB = 42
 # A sound this close to the speech level is kept even if it is not speech: a laugh or a clap.
 MAX_SOUND_DROP_DB = 10
 MIN_SOUND_MS = 100
+# Only frames this far below the speech level are trimmed from a word, and only in a long run.
+MIN_TRIM_DROP_DB = 25
+MIN_TRIM_MS = 100
+
+
+def trim_words(signal: Signal, words: list[Word]) -> list[Word]:
+    """Remove the silence that the aligner attached to the start or end of a word."""
+    if not words:
+        return []
+    speech_level_db = signal.measure_speech_level_db(words)
+    is_silent = ~_find_audible_frames(signal, speech_level_db)
+    is_silent &= signal.energy_db < speech_level_db - MIN_TRIM_DROP_DB
+    trimmed_words = []
+    for word in words:
+        start_ms, end_ms = word.start_ms, word.end_ms
+        for run in find_ranges(is_silent[get_frames(word)]):
+            is_at_start, is_at_end = run.start_ms == 0, word.start_ms + run.end_ms == word.end_ms
+            if run.duration_ms >= MIN_TRIM_MS and is_at_start != is_at_end:
+                start_ms += run.duration_ms if is_at_start else 0
+                end_ms -= run.duration_ms if is_at_end else 0
+        trimmed_words.append(replace(word, start_ms=start_ms, end_ms=end_ms))
+    return trimmed_words
 
 
 def find_silences(signal: Signal, words: list[Word], speech_ranges: list[Range]) -> list[Range]:
@@ -21,17 +46,16 @@ def find_silences(signal: Signal, words: list[Word], speech_ranges: list[Range])
     speech_level_db = signal.measure_speech_level_db(words)
     is_word = _create_mask(signal, words)
     kept_ranges = [
-        *_find_word_edges(signal, is_word),
+        *_find_word_edges(signal, is_word, speech_level_db),
         *_find_other_sounds(signal, speech_ranges, speech_level_db),
     ]
     is_kept = is_word | _create_mask(signal, kept_ranges)
     return [span for span in find_ranges(~is_kept) if span.duration_ms >= MIN_SILENCE_MS]
 
 
-def _find_word_edges(signal: Signal, is_word: FrameMask) -> list[Range]:
+def _find_word_edges(signal: Signal, is_word: FrameMask, speech_level_db: float) -> list[Range]:
     """Return the audible frames that adjoin a word on either side of each gap."""
-    is_audible = signal.energy_db > _measure_floor_db(signal.energy_db) + EDGE_MARGIN_DB
-    is_audible |= signal.treble_db > _measure_floor_db(signal.treble_db) + EDGE_MARGIN_DB
+    is_audible = _find_audible_frames(signal, speech_level_db)
     edges = []
     for gap in find_ranges(~is_word):
         frames = is_audible[get_frames(gap)]
@@ -61,6 +85,12 @@ def _find_other_sounds(
     is_loud = signal.energy_db > speech_level_db - MAX_SOUND_DROP_DB
     is_sound = is_above_noise & (is_loud | _create_mask(signal, speech_ranges))
     return [span for span in find_ranges(is_sound) if span.duration_ms >= MIN_SOUND_MS]
+
+
+def _find_audible_frames(signal: Signal, speech_level_db: float) -> FrameMask:
+    is_audible = signal.energy_db > _measure_floor_db(signal.energy_db) + EDGE_MARGIN_DB
+    is_audible |= signal.treble_db > _measure_floor_db(signal.treble_db) + EDGE_MARGIN_DB
+    return is_audible & (signal.energy_db > speech_level_db - MAX_EDGE_DROP_DB)
 
 
 def _measure_floor_db(energy_db: Samples) -> float:

@@ -1,7 +1,7 @@
 """Biases recognition towards fillers and towards the words that the speaker is expected to use."""
 
 import re
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Mapping
 
 from daytake.speech.fillers import FILLERS
 
@@ -17,17 +17,12 @@ MIN_TERM_LENGTH = 3
 MAX_ACRONYM_LENGTH = 5
 
 
-class Vocabulary:
-    def __init__(self, phrases: Iterable[str], get_log_probability: Callable[[str], float]) -> None:
-        bonuses = {
-            word: min(EXPECTED_LOG_PROBABILITY - get_log_probability(word.lower()), MAX_TERM_BONUS)
-            for phrase in phrases
-            for word in _split_phrase(phrase)
-        }
-        # The uncommon words of `phrases`, as they are written there.
-        self.terms = [word for word, bonus in bonuses.items() if bonus >= MIN_TERM_BONUS]
-        self._bonuses = {term.lower(): bonuses[term] for term in self.terms}
-        self._bonuses |= dict.fromkeys(FILLERS, FILLER_BONUS)
+class WordBias:
+    """Log-probability bonuses for whole words, applied to a text as it grows."""
+
+    def __init__(self, bonuses: Mapping[str, float]) -> None:
+        self.words = list(bonuses)
+        self._bonuses = {word.lower(): bonus for word, bonus in bonuses.items()}
         # An unfinished word has part of its bonus in advance, which keeps it in the beam.
         self._prefix_bonuses: dict[str, float] = {}
         for word, bonus in self._bonuses.items():
@@ -38,7 +33,9 @@ class Vocabulary:
 
     def score_token(self, text: str, token_text: str) -> float:
         """Return the change in the log-probability bonus from appending `token_text` to `text`."""
-        context = " ".join(text.lower().rsplit(" ", 2)[-2:])
+        if not self._bonuses:
+            return 0
+        context = " ".join(text.rsplit(" ", 2)[-2:]).lower()
         return self._score_text(context + token_text.lower()) - self._score_text(context)
 
     def _score_text(self, text: str) -> float:
@@ -50,6 +47,21 @@ class Vocabulary:
             if index == 0 or not _is_repetition(words[index - 1], word):
                 score += bonuses.get(word, 0)
         return score
+
+
+FILLER_BIAS = WordBias(dict.fromkeys(FILLERS, FILLER_BONUS))
+
+
+def create_term_bias(
+    phrases: Iterable[str], get_log_probability: Callable[[str], float]
+) -> WordBias:
+    """Favour each uncommon word of `phrases`, and a rarer word more."""
+    bonuses = {
+        word: min(EXPECTED_LOG_PROBABILITY - get_log_probability(word.lower()), MAX_TERM_BONUS)
+        for phrase in phrases
+        for word in _split_phrase(phrase)
+    }
+    return WordBias({word: bonus for word, bonus in bonuses.items() if bonus >= MIN_TERM_BONUS})
 
 
 def _is_repetition(previous_word: str, word: str) -> bool:

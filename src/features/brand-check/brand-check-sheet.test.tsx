@@ -57,11 +57,11 @@ test('changed guidelines mark the result as stale until it is checked again', as
   await saveGuidelines('Edit guidelines', 'No swearing.');
 
   await pressButton('Brand check');
-  expect(screen.getByText('Your guidelines changed after this check.')).toBeOnTheScreen();
+  expect(screen.getByText('Your guidelines changed.')).toBeOnTheScreen();
   await pressButton('Check again');
 
   expect(screen.getByLabelText(SCORE_LABEL)).toBeOnTheScreen();
-  expect(screen.queryByText('This result is out of date')).toBeNull();
+  expect(screen.queryByText('Out of date')).toBeNull();
 });
 
 test('a check requested offline runs on reconnect', async () => {

@@ -1,6 +1,6 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

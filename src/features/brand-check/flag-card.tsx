@@ -1,7 +1,7 @@
-import CircleSlash from 'lucide-react-native/icons/circle-slash';
-import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
-import Play from 'lucide-react-native/icons/play';
 import type { LucideIcon } from 'lucide-react-native';
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +26,7 @@ export function FlagCard({ flag, onPlay }: FlagCardProps): ReactElement {
   const { startMs, endMs } = flag;
 
   if (startMs === null || endMs === null) {
-    return <FlagDetails flag={flag} badgeIcon={CircleSlash} badgeLabel={t('flag.missing')} />;
+    return <FlagDetails flag={flag} badgeIcon={MicOff} badgeLabel={t('flag.missing')} />;
   }
   const time = formatDuration(startMs);
   return (

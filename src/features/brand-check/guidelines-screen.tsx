@@ -31,7 +31,7 @@ export function GuidelinesScreen(): ReactElement {
       ) : (
         <View role="progressbar" aria-label={t('common:loading')} style={styles.skeletons}>
           <Skeleton height={40} />
-          <Skeleton height={180} radius={RADIUS.button} />
+          <Skeleton height={210} radius={RADIUS.button} />
           <Skeleton height={216} radius={RADIUS.card} />
         </View>
       )}
@@ -96,5 +96,5 @@ function GuidelinesEditor({ savedText }: { savedText: string }): ReactElement {
 
 const styles = StyleSheet.create({
   skeletons: { gap: SPACING.md },
-  input: { maxHeight: 300 },
+  input: { minHeight: 210, maxHeight: 300 },
 });

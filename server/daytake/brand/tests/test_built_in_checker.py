@@ -1,7 +1,10 @@
+import json
+
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from config.env import SERVER_DIRECTORY
 from daytake.brand.built_in.checker import BuiltInChecker
 from daytake.brand.checker import Flag, Verdict, calculate_score
 from daytake.brand.guidelines import split_guidelines
@@ -194,3 +197,12 @@ FRAGMENTS = [
 @given(st.lists(st.sampled_from(FRAGMENTS) | st.text(max_size=4)).map(" ".join))
 def test_any_text_gets_one_verdict_per_guideline(text):
     assert len(check(text, "x 7 🔥 not")) == len(split_guidelines(text))
+
+
+def test_every_starter_rule_of_the_app_can_be_checked():
+    path = SERVER_DIRECTORY.parent / "src/i18n/en/brand-check.json"
+    rules = json.loads(path.read_text(encoding="utf-8"))["starterRules"].values()
+
+    verdicts = check("\n".join(rules), NEUTRAL_TEXT)
+
+    assert [verdict.is_checked for verdict in verdicts] == [True] * len(rules)

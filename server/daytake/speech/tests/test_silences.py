@@ -2,7 +2,7 @@ import numpy as np
 import pytest
 
 from daytake.speech.acoustics import Signal
-from daytake.speech.silences import find_silences
+from daytake.speech.silences import find_silences, trim_words
 from daytake.speech.tests.audio import generate_noise, generate_tone
 from daytake.speech.transcript import Range, Word
 
@@ -47,6 +47,12 @@ def test_faint_noise_between_words_is_silence():
     signal = create_signal(generate_silence(800), generate_noise(400, 0.01), generate_silence(800))
 
     assert find_silences(signal, WORDS, []) == [Range(1000, 3000)]
+
+
+def test_words_stretched_over_a_pause_are_trimmed():
+    words = [Word("first", 0, 1400), Word("second", 2600, 4000)]
+
+    assert trim_words(create_signal(generate_silence(2000)), words) == WORDS
 
 
 def test_levels_follow_the_loudness():
