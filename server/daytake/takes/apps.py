@@ -8,5 +8,5 @@ class TakesConfig(AppConfig):
 
     def ready(self) -> None:
         import_module("daytake.takes.receivers")
-        # Services send tasks by name, and a task's queue is known only once it is registered.
+        # Services look tasks up by name, because importing them would be circular.
         import_module("daytake.takes.tasks")

@@ -25,7 +25,7 @@ def discard_upload(take: Take) -> None:
 
 
 def queue_object_deletion(prefix: str) -> None:
-    task = signature("takes.delete_objects", args=[prefix])
+    task = signature("daytake.takes.tasks.delete_objects", args=[prefix])
     # robust: `delete_orphaned_objects` removes what a lost task leaves behind.
     transaction.on_commit(lambda: task.delay(), robust=True)
 

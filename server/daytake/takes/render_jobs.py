@@ -37,7 +37,7 @@ def queue_render(*, take: Take, upload: Upload) -> None:
     upload.next_check_at = timezone.now() + LEASE_DURATION
     upload.save()
     set_media_status(take, Take.MediaStatus.RENDERING)
-    task = signature("takes.render_upload", args=[str(upload.id)])
+    task = signature("daytake.takes.tasks.render_upload", args=[str(upload.id)])
     # robust: the sweep sends the task again at `next_check_at`.
     transaction.on_commit(lambda: task.delay(), robust=True)
 

@@ -12,7 +12,7 @@ MIN_CHECK_INTERVAL = timedelta(seconds=15)
 MAX_CHECK_INTERVAL = timedelta(minutes=5)
 
 
-@shared_task(name="takes.sweep_uploads")
+@shared_task
 def sweep_uploads() -> None:
     """Continue uploads that the app did not complete, and renders whose worker was lost."""
     now = timezone.now()
@@ -26,7 +26,7 @@ def sweep_uploads() -> None:
             task.delay(str(upload_id))
 
 
-@shared_task(name="takes.check_upload")
+@shared_task
 def check_upload(upload_id: str) -> None:
     pending_uploads = Upload.objects.filter(take__media_status=Take.MediaStatus.UPLOADING)
     upload = pending_uploads.select_related("take").filter(id=upload_id).first()
@@ -34,16 +34,16 @@ def check_upload(upload_id: str) -> None:
         uploads.check_upload(upload)
 
 
-@shared_task(name="takes.render_upload", queue="rendering")
+@shared_task
 def render_upload(upload_id: str) -> None:
     render_jobs.render_upload(upload_id=UUID(upload_id))
 
 
-@shared_task(name="takes.delete_objects")
+@shared_task
 def delete_objects(prefix: str) -> None:
     cleanup.delete_objects(prefix)
 
 
-@shared_task(name="takes.delete_orphaned_objects")
+@shared_task
 def delete_orphaned_objects() -> None:
     cleanup.delete_orphaned_objects()

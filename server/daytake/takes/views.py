@@ -5,7 +5,6 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import UserRateThrottle
 from rest_framework.views import APIView
 
 from daytake.accounts.authentication import get_user
@@ -19,11 +18,6 @@ from daytake.takes.serializers import (
     UploadStartSerializer,
     UploadStateSerializer,
 )
-
-
-class UploadThrottle(UserRateThrottle):
-    scope = "upload"
-    rate = "120/hour"
 
 
 class TakeListView(APIView):
@@ -59,7 +53,7 @@ class TakeView(APIView):
 
 
 class UploadView(APIView):
-    throttle_classes = (UploadThrottle,)
+    throttle_scope = "upload"
 
     @extend_schema(
         operation_id="startUpload", request=UploadStartSerializer, responses=UploadStateSerializer
