@@ -33,7 +33,7 @@ export async function createDevServices(): Promise<Services> {
 
   if (Platform.OS !== 'web') {
     // Imported at run time, because the native libraries throw when a browser evaluates them.
-    const { createNativeServices } = await import('@/native/create-native-services');
+    const { createNativeServices } = await import('./native-services');
     return { ...createNativeServices(API_URL), transport, billing };
   }
 
