@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 
+import { SheetProvider } from '@/components/sheet-provider';
 import { ExportProvider } from '@/features/export/export-provider';
 import { AccountProvider } from '@/features/session/account-provider';
 import { useSessionState } from '@/features/session/session-provider';
@@ -19,9 +19,9 @@ export function AccountLayout(): ReactElement | null {
       <SubscriptionProvider>
         <TakesProvider>
           <ExportProvider>
-            <BottomSheetModalProvider>
+            <SheetProvider>
               <AccountStack />
-            </BottomSheetModalProvider>
+            </SheetProvider>
           </ExportProvider>
         </TakesProvider>
       </SubscriptionProvider>

@@ -11,6 +11,8 @@ import { renderGatedScreen } from './gated-screen';
 import { LaunchScreen } from './launch-screen';
 
 const RECORDER_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+// On iOS a swipe anywhere would go back, which competes with the timeline and the cover scrubber.
+const REVIEW_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function AccountStack(): ReactElement {
   const { data, error, isPaused, refetch } = useProfileQuery();
@@ -32,7 +34,7 @@ export function AccountStack(): ReactElement {
           <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
           <Stack.Screen name="record" options={RECORDER_OPTIONS} />
           <Stack.Screen name="saved" />
-          <Stack.Screen name="takes/[id]/index" />
+          <Stack.Screen name="takes/[id]/index" options={REVIEW_OPTIONS} />
           <Stack.Screen name="takes/[id]/schedule" />
           <Stack.Screen name="takes/[id]/post" />
           <Stack.Screen name="settings/profile" />

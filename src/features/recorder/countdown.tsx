@@ -18,5 +18,13 @@ export function Countdown({ secondsLeft }: { secondsLeft: number }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  digit: { fontSize: 128, lineHeight: 140, filter: 'drop-shadow(0 4px 16px rgba(0, 0, 0, 0.55))' },
+  digit: {
+    fontSize: 128,
+    lineHeight: 140,
+    // Android clips a shadow at the text's edge.
+    padding: 24,
+    textShadowColor: 'rgba(0, 0, 0, 0.55)',
+    textShadowOffset: { width: 0, height: 4 },
+    textShadowRadius: 16,
+  },
 });
