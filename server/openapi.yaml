@@ -271,6 +271,22 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /deleted-takes:
+    get:
+      operationId: listDeletedTakes
+      tags:
+      - deleted-takes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedTakes'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /entitlement:
     get:
       operationId: getEntitlement
@@ -1469,6 +1485,17 @@ components:
       - scheduledAt
       - suggested
       - takeId
+    DeletedTakes:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Latest deletion first.
+      required:
+      - ids
     Entitlement:
       type: object
       properties:

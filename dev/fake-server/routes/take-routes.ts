@@ -1,4 +1,5 @@
 import type {
+  DeletedTakes,
   PatchedTakeEditRequest,
   Take,
   TakeCreationRequest,
@@ -39,6 +40,7 @@ export function createTakeRoutes({ takes, emitChange }: FakeState): FakeRoute[] 
       emitChange('takes');
       return take;
     }),
+    createRoute<DeletedTakes>('GET', '/deleted-takes', () => ({ ids: [] })),
     createRoute<Take>('GET', '/takes/:id', ({ params }) => updateTake(params.id, {})),
     createRoute<Take, PatchedTakeEditRequest>('PATCH', '/takes/:id', ({ params, body }) =>
       updateTake(params.id, body),

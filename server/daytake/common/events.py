@@ -7,7 +7,9 @@ from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 from django.db import transaction
 
-Resource = Literal["channels", "entitlement", "posts", "prompts", "takes", "transcripts"]
+Resource = Literal[
+    "channels", "deletedTakes", "entitlement", "posts", "prompts", "takes", "transcripts"
+]
 
 
 def get_user_group_name(user_id: UUID) -> str:

@@ -55,6 +55,15 @@ class Take(BaseModel):
         indexes = [models.Index(fields=["user", "-created_at"], name="take_user_newest")]
 
 
+class DeletedTake(BaseModel):
+    """The identifier of a deleted take, which a phone that still has its video must not reuse."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="deleted_takes")
+
+    class Meta:
+        indexes = [models.Index(fields=["user", "-created_at"], name="deleted_take_user_newest")]
+
+
 class Upload(BaseModel):
     """A take's exported file and what to draw on it. Its times refer to that file."""
 

@@ -139,3 +139,7 @@ class UploadStateSerializer(serializers.Serializer[Any]):
     target = UploadTargetSerializer(
         allow_null=True, help_text="Send the file here with PUT. Null if the server has it."
     )
+
+
+class DeletedTakesSerializer(serializers.Serializer[Any]):
+    ids = serializers.ListField(child=serializers.UUIDField(), help_text="Latest deletion first.")

@@ -12,8 +12,8 @@ from daytake.common.events import publish_change
 from daytake.takes import signals
 from daytake.takes.cleanup import discard_upload
 from daytake.takes.media_status import set_media_status
-from daytake.takes.models import Take
-from daytake.takes.selectors import lock_take
+from daytake.takes.models import DeletedTake, Take
+from daytake.takes.selectors import lock_take, validate_not_deleted
 
 
 @transaction.atomic
@@ -42,6 +42,8 @@ def create_take(
     if take.user_id != user_id:
         raise Http404
     if is_created:
+        # After the insert, which waits for a deletion of `take_id` that is still in progress.
+        validate_not_deleted(user_id=user_id, take_id=take_id)
         log_take_recorded(
             user_id=user_id, take_id=take.id, prompt_id=take.prompt_id, at=take.created_at
         )
@@ -64,7 +66,9 @@ def delete_take(*, user_id: UUID, take_id: UUID) -> None:
     signals.take_deleting.send(Take, take=take)
     discard_upload(take)
     take.delete()
+    DeletedTake.objects.get_or_create(id=take_id, defaults={"user_id": user_id})
     publish_change(user_id=user_id, resource="takes")
+    publish_change(user_id=user_id, resource="deletedTakes")
 
 
 @transaction.atomic

@@ -11,6 +11,7 @@ from daytake.accounts.authentication import get_user
 from daytake.common.validation import validate_input
 from daytake.takes import selectors, services, uploads
 from daytake.takes.serializers import (
+    DeletedTakesSerializer,
     TakeCreationSerializer,
     TakeEditSerializer,
     TakeSerializer,
@@ -28,6 +29,15 @@ class TakeListView(APIView):
         fields = validate_input(TakeCreationSerializer, request.data)
         take = services.create_take(user_id=get_user(request).id, **fields)
         return Response(TakeSerializer(take).data, status=201)
+
+
+class DeletedTakeListView(APIView):
+    permission_classes = (IsAuthenticated,)
+
+    @extend_schema(operation_id="listDeletedTakes", responses=DeletedTakesSerializer)
+    def get(self, request: Request) -> Response:
+        ids = selectors.list_deleted_take_ids(user_id=get_user(request).id)
+        return Response(DeletedTakesSerializer({"ids": ids}).data)
 
 
 class TakeView(APIView):

@@ -21,6 +21,7 @@ from daytake.publishing.tests.factories import (
     PublishAttemptFactory,
     StatusChangeFactory,
 )
+from daytake.takes.models import DeletedTake
 from daytake.takes.object_keys import get_upload_keys
 from daytake.takes.storage import get_media_storage
 from daytake.takes.tests.factories import UploadFactory
@@ -52,6 +53,7 @@ def create_account_with_all_data():
     StatusChangeFactory(post=post)
     PublishAttemptFactory(post__user=user)
     BrandCheckFactory(take=post.take)
+    DeletedTake.objects.create(user=user)
 
     keys = get_upload_keys(UploadFactory(take=post.take))
     audio_key = TranscriptionFactory(take=post.take, audio_key=f"transcription/{user.id}").audio_key

@@ -56,6 +56,17 @@ class Migration(migrations.Migration):
                 ('take', models.OneToOneField(on_delete=django.db.models.deletion.CASCADE, related_name='upload', to='takes.take')),
             ],
         ),
+        migrations.CreateModel(
+            name='DeletedTake',
+            fields=[
+                ('id', models.UUIDField(default=uuid.uuid4, editable=False, primary_key=True, serialize=False)),
+                ('created_at', models.DateTimeField(default=django.utils.timezone.now)),
+                ('user', models.ForeignKey(on_delete=django.db.models.deletion.CASCADE, related_name='deleted_takes', to=settings.AUTH_USER_MODEL)),
+            ],
+            options={
+                'indexes': [models.Index(fields=['user', '-created_at'], name='deleted_take_user_newest')],
+            },
+        ),
         migrations.AddIndex(
             model_name='take',
             index=models.Index(fields=['user', '-created_at'], name='take_user_newest'),
