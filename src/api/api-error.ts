@@ -5,6 +5,8 @@ import { i18n } from '@/i18n/i18n';
 import type { ErrorBody } from './generated/types.gen';
 
 export const PLAN_REFUSAL_CODE = 'subscription_required';
+/** The answers of a proxy whose server is down, and of a server whose database or storage is. */
+export const OUTAGE_STATUSES = [502, 503, 504];
 
 /** A failed request. `message` is written for the creator; `status` is 0 without a response. */
 export class ApiError extends Error implements ErrorBody {
@@ -48,6 +50,10 @@ export function convertToApiError(error: unknown): unknown {
 
 export function isApiError(error: unknown, code?: string): error is ApiError {
   return error instanceof ApiError && (code === undefined || error.code === code);
+}
+
+export function isOutageError(error: unknown): boolean {
+  return isApiError(error) && OUTAGE_STATUSES.includes(error.status);
 }
 
 /** Returns text for the creator. The message of any other error is technical and is not shown. */

@@ -3,8 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Transport } from '@/services/transport';
 
-/** What a proxy answers when the server behind it is down. */
-export const OUTAGE_STATUSES = [502, 503, 504];
+import { OUTAGE_STATUSES } from './api-error';
 
 const CHECK_TIMEOUT_MS = 10_000;
 const MIN_CHECK_DELAY_MS = 500;

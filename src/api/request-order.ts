@@ -13,6 +13,7 @@ import type { Write, WriteQueue } from './write-queue';
  */
 const WRITE_DEPENDENCIES: Record<string, string[]> = {
   channels: [],
+  'deleted-takes': [],
   entitlement: [],
   passkeys: [],
   products: [],

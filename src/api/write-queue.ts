@@ -1,8 +1,7 @@
 import { onlineManager, type Mutation, type QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
-import { isApiError, PLAN_REFUSAL_CODE } from './api-error';
-import { OUTAGE_STATUSES } from './reachability';
+import { isApiError, OUTAGE_STATUSES, PLAN_REFUSAL_CODE } from './api-error';
 import type { Write, WriteError } from './write';
 
 export type { Write };

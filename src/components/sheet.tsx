@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +19,9 @@ import { Text } from './text';
 /** Clears the tallest status bar. The library reads it once, so it is not the live inset. */
 const TOP_INSET = 68;
 
+/** True inside a screen that is covered, such as by the Paywall. Its sheets hide meanwhile. */
+export const ScreenCoveredContext = createContext(false);
+
 interface SheetProps {
   isOpen: boolean;
   /** Called when the user closes the sheet by a drag, the backdrop or Android's Back. */
@@ -29,6 +32,8 @@ interface SheetProps {
 
 /** A bottom sheet as tall as its content. It renders at the app's root, outside local contexts. */
 export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactElement {
+  const isScreenCovered = use(ScreenCoveredContext);
+  const isShown = isOpen && !isScreenCovered;
   const colors = useColors();
   const isForcedDark = use(ForcedDarkContext);
   const insets = useSafeAreaInsets();
@@ -36,22 +41,22 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactEl
   const isPresentedRef = useRef(false);
 
   useEffect(() => {
-    if (isOpen === isPresentedRef.current) return;
-    isPresentedRef.current = isOpen;
-    if (!isOpen) return void modalRef.current?.dismiss();
+    if (isShown === isPresentedRef.current) return;
+    isPresentedRef.current = isShown;
+    if (!isShown) return void modalRef.current?.dismiss();
     // The keyboard would cover the sheet.
     Keyboard.dismiss();
     modalRef.current?.present();
-  }, [isOpen]);
+  }, [isShown]);
 
   useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return;
+    if (!isShown || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
     });
     return () => subscription.remove();
-  }, [isOpen, onClose]);
+  }, [isShown, onClose]);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;

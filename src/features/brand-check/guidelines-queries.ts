@@ -40,6 +40,7 @@ export function useSaveGuidelines(): (text: string) => void {
       url: GUIDELINES_PATH,
       body: { text } satisfies BrandGuidelinesRequest,
       label: t('editor.title'),
+      editorPath: '/settings/brand-guidelines',
       queryKeys: [GUIDELINES_QUERY_KEY],
     });
     // The server's response replaces the estimated ruleCount and the unknown updatedAt.

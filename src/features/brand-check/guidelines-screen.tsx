@@ -4,6 +4,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import type { BrandGuidelinesRequest } from '@/api/generated/types.gen';
+import { useRejectedFields } from '@/api/use-api';
 import { Button } from '@/components/button';
 import { ErrorState } from '@/components/error-state';
 import { FormTextField } from '@/components/form-text-field';
@@ -43,7 +45,8 @@ function GuidelinesEditor({ savedText }: { savedText: string }): ReactElement {
   const { t } = useTranslation(['brandCheck', 'common']);
   const saveGuidelines = useSaveGuidelines();
   // The text to show if the server rejects it, when `savedText` returns to its earlier value.
-  const [submittedText, setSubmittedText] = useState<string>();
+  const rejectedText = useRejectedFields<BrandGuidelinesRequest>(GUIDELINES_PATH).text;
+  const [submittedText, setSubmittedText] = useState(rejectedText);
   const form = useForm({
     resolver: zodResolver(guidelinesSchema),
     // A newer saved text replaces the cached one, unless the creator has typed.

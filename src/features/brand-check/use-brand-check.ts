@@ -1,15 +1,22 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '@/api/connectivity';
 import type {
   BrandCheck,
   BrandCheckState,
   RunBrandCheckRequest,
   Word,
 } from '@/api/generated/types.gen';
-import { useApi } from '@/api/use-api';
+import { useApi, usePendingWrites } from '@/api/use-api';
+import { useSendOrQueue } from '@/api/use-send-or-queue';
+import { getTakeUrl } from '@/features/takes/take-writes';
 
 import { getStaleReason, type StaleReason } from './check-result';
 import { GUIDELINES_QUERY_KEY, useGuidelinesQuery } from './guidelines-queries';
+
+const CHECK_URL = '/brand-check';
 
 export type BrandCheckView =
   | { status: 'noGuidelines' | 'noWords' | 'checking' | 'waiting' }
@@ -23,17 +30,31 @@ interface BrandCheckOptions {
   isEnabled: boolean;
 }
 
-/** Loads the take's latest check, or runs its first. Offline, either waits for a connection. */
+/** Loads the take's latest check, or runs its first. Offline, a check is queued as a write. */
 export function useBrandCheck({ takeId, words, isEnabled }: BrandCheckOptions): BrandCheckView {
+  const { t } = useTranslation('brandCheck');
   const api = useApi();
+  const sendOrQueue = useSendOrQueue();
+  const isOnline = useIsOnline();
   const queryClient = useQueryClient();
   const guidelines = useGuidelinesQuery();
   const queryKey = ['brand-check', takeId];
+  const parentUrl = getTakeUrl(takeId);
+  const isQueued = usePendingWrites().some(
+    (write) => write.url === CHECK_URL && write.parentUrl === parentUrl,
+  );
 
-  async function runCheck(): Promise<BrandCheck> {
-    const body: RunBrandCheckRequest = { takeId, words };
+  /** Resolves to null if the check was queued. */
+  async function runCheck(): Promise<BrandCheck | null> {
     try {
-      return (await api.post<BrandCheck>('/brand-check', body)).data;
+      return await sendOrQueue<BrandCheck>({
+        method: 'POST',
+        url: CHECK_URL,
+        body: { takeId, words } satisfies RunBrandCheckRequest,
+        parentUrl,
+        label: t('write'),
+        queryKeys: [queryKey],
+      });
     } finally {
       // Another phone may have changed the guidelines that the server used.
       void queryClient.invalidateQueries({ queryKey: GUIDELINES_QUERY_KEY });
@@ -52,16 +73,24 @@ export function useBrandCheck({ takeId, words, isEnabled }: BrandCheckOptions): 
   });
   const repeatedCheck = useMutation({
     mutationFn: runCheck,
-    networkMode: 'online',
     onSuccess: async (check) => {
+      if (!check) return;
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, check);
     },
   });
 
+  // Offline, the query cannot ask whether the take has a check.
+  const needsQueuedCheck = isEnabled && !isOnline && latestCheck.isPaused && !latestCheck.data;
+  const queueCheck = useEffectEvent(() => isQueued || repeatedCheck.mutate());
+  useEffect(() => {
+    if (needsQueuedCheck) queueCheck();
+  }, [needsQueuedCheck]);
+
   if (!guidelines.data) return getUnfinishedView(guidelines, guidelines.refetch);
   if (guidelines.data.ruleCount === 0) return { status: 'noGuidelines' };
   if (words.length === 0) return { status: 'noWords' };
+  if (isQueued) return { status: isOnline ? 'checking' : 'waiting' };
   if (!latestCheck.data) return getUnfinishedView(latestCheck, latestCheck.refetch);
 
   const checkAgain = () => repeatedCheck.mutate();

@@ -23,6 +23,7 @@ const STAGE_ICONS = {
   cutting: Scissors,
   joining: Scissors,
   waitingForConnection: CloudOff,
+  waitingForPlan: Hourglass,
   uploading: CloudUpload,
   verifying: CloudUpload,
   rendering: Captions,
@@ -34,7 +35,7 @@ export function StepProgress({ step }: { step: PreparationStep }): ReactElement 
   const { t } = useTranslation('export');
   const colors = useColors();
   const { stage, progress } = step;
-  const isWaiting = stage === 'waitingForConnection';
+  const isWaiting = stage === 'waitingForConnection' || stage === 'waitingForPlan';
   const label = t(`stage.${stage}`, {
     step: 0,
     stepCount: 0,

@@ -51,7 +51,7 @@ async function openApp() {
     await queue.enqueue(TAKE_ID);
     await runTimers();
   }
-  return { queue, takeStore, enqueue, getJob: () => queue.state.getState()[TAKE_ID] };
+  return { client, queue, takeStore, enqueue, getJob: () => queue.state.getState()[TAKE_ID] };
 }
 
 function restartApp() {
@@ -217,6 +217,49 @@ describe('connection', () => {
 
     expect(device.services.uploader.uploadFile).toHaveBeenCalledTimes(1);
     expect(app.getJob()).toBeUndefined();
+  });
+});
+
+describe('a refused request', () => {
+  /** Refuses the request for an upload target until the returned function is called. */
+  function refuseUpload(error: FakeError) {
+    device.server.override(createRoute('POST', UPLOAD_PATH, () => Promise.reject(error)));
+    const target = { url: '/storage/upload', contentType: 'video/mp4' };
+    return () => device.server.override(createRoute('POST', UPLOAD_PATH, () => ({ target })));
+  }
+
+  test('an upload refused for lack of a plan resumes after the purchase', async () => {
+    const acceptUpload = refuseUpload(new FakeError(403, 'subscription_required'));
+    const app = await openApp();
+    await app.enqueue();
+    expect(app.getJob()?.stage).toBe('waitingForPlan');
+
+    acceptUpload();
+    app.client.planRefusals.retryAll();
+    await runTimers();
+
+    expect(getMediaStatus()).toBe('rendered');
+  });
+
+  test('an upload that got 401 resumes after the next sign-in', async () => {
+    const acceptUpload = refuseUpload(new FakeError(401, 'authentication_failed'));
+    await (await openApp()).enqueue();
+
+    acceptUpload();
+    await restartApp();
+
+    expect(getMediaStatus()).toBe('rendered');
+  });
+
+  test('an upload outlasts an outage of the database', async () => {
+    const acceptUpload = refuseUpload(new FakeError(503, 'unavailable'));
+    await (await openApp()).enqueue();
+    await jest.advanceTimersByTimeAsync(600_000);
+
+    acceptUpload();
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(getMediaStatus()).toBe('rendered');
   });
 });
 

@@ -5,6 +5,7 @@ import type { AccountClient } from '@/api/account-client';
 import { getAccountDirectory } from '@/features/session/account-directory';
 import type { LocalTake } from '@/features/takes/take-record';
 import type { TakeStore } from '@/features/takes/take-store';
+import { getTakeUrl } from '@/features/takes/take-writes';
 import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/services';
 import { throwIfAborted, waitUntil } from '@/utils/abort';
@@ -107,6 +108,7 @@ export class UploadQueue {
     this.options.client.writeQueue.enqueue({
       method: 'DELETE',
       url: `/takes/${takeId}/media`,
+      parentUrl: getTakeUrl(takeId),
       label: i18n.t('export:replaceVideo'),
       queryKeys: [['takes']],
     });
@@ -151,7 +153,7 @@ export class UploadQueue {
     const request = createUploadRequest(plan, file);
     await services.fileStore.writeText(getExportPaths(plan).uploadRequest, JSON.stringify(request));
     await uploadTake({
-      api: client.api,
+      client,
       services,
       takeId,
       path: file.path,

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
-import type { AxiosInstance } from 'axios';
 
-import { isApiError } from '@/api/api-error';
+import type { AccountClient } from '@/api/account-client';
+import { isApiError, isOutageError, PLAN_REFUSAL_CODE } from '@/api/api-error';
 import type { UploadStartRequest, UploadState, UploadTarget } from '@/api/generated/types.gen';
 import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/services';
@@ -11,15 +11,16 @@ import { ExportError } from './export-error';
 
 /** Delays between attempts that fail although the phone reports a connection. */
 const RETRY_DELAYS_MS = [1000, 4000];
+const OUTAGE_RETRY_DELAY_MS = 15_000;
 
 export interface TransferProgress {
-  stage: 'waitingForConnection' | 'uploading' | 'verifying';
+  stage: 'waitingForConnection' | 'waitingForPlan' | 'uploading' | 'verifying';
   /** From 0 to 1. */
   progress: number;
 }
 
 interface UploadOptions {
-  api: AxiosInstance;
+  client: Pick<AccountClient, 'api' | 'planRefusals'>;
   services: Pick<Services, 'fileStore' | 'uploader'>;
   takeId: string;
   path: string;
@@ -35,9 +36,9 @@ class TransferError extends ExportError {
   }
 }
 
-/** Resolves once the server has verified the file. Waits for as long as the phone is offline. */
+/** Resolves once the server has verified the file. Waits for a connection and for a plan. */
 export async function uploadTake(options: UploadOptions): Promise<void> {
-  const { signal, onProgress } = options;
+  const { client, signal, onProgress } = options;
   const retryDelaysMs = [...RETRY_DELAYS_MS];
   for (;;) {
     if (!onlineManager.isOnline()) onProgress({ stage: 'waitingForConnection', progress: 0 });
@@ -50,9 +51,15 @@ export async function uploadTake(options: UploadOptions): Promise<void> {
       return await attemptUpload(options);
     } catch (error) {
       throwIfAborted(signal);
+      if (isApiError(error, PLAN_REFUSAL_CODE)) {
+        onProgress({ stage: 'waitingForPlan', progress: 0 });
+        await client.planRefusals.waitForRetry(signal);
+        continue;
+      }
       if (!isTemporary(error)) throw error;
       if (!onlineManager.isOnline()) continue;
-      const delayMs = retryDelaysMs.shift();
+      if (isOutageError(error)) onProgress({ stage: 'waitingForConnection', progress: 0 });
+      const delayMs = isOutageError(error) ? OUTAGE_RETRY_DELAY_MS : retryDelaysMs.shift();
       if (delayMs === undefined) throw error;
       await waitForDelay(delayMs, signal);
     }
@@ -61,15 +68,15 @@ export async function uploadTake(options: UploadOptions): Promise<void> {
 
 /** Each step is idempotent, so an attempt continues where the last one stopped. */
 async function attemptUpload(options: UploadOptions): Promise<void> {
-  const { api, takeId, request, signal, onProgress } = options;
+  const { client, takeId, request, signal, onProgress } = options;
   onProgress({ stage: 'uploading', progress: 0 });
-  const { data } = await api.post<UploadState>(`/takes/${takeId}/upload`, request);
+  const { data } = await client.api.post<UploadState>(`/takes/${takeId}/upload`, request);
   if (data.target === null) return;
 
   await transferFile(data.target, options);
   throwIfAborted(signal);
   onProgress({ stage: 'verifying', progress: 1 });
-  await api.post(`/takes/${takeId}/upload/complete`);
+  await client.api.post(`/takes/${takeId}/upload/complete`);
 }
 
 async function transferFile(

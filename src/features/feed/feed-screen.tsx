@@ -25,7 +25,7 @@ import { useNow } from '@/utils/use-now';
 
 import { FeedEmptyState } from './feed-empty-state';
 import { PromptList, PromptSkeletons } from './prompt-list';
-import { useGeneratePrompts } from './prompt-queries';
+import { useGeneratePrompts, useIsGenerationQueued } from './prompt-queries';
 import { StreakCard } from './streak-card';
 import { useAutomaticGeneration } from './use-automatic-generation';
 import { useFeed, type Segment } from './use-feed';
@@ -46,19 +46,23 @@ export function FeedScreen(): ReactElement {
   const topics = useTopics();
   const feed = useFeed(segment, nowMs);
   const generation = useGeneratePrompts();
+  const isGenerationQueued = useIsGenerationQueued();
   const viewabilityProps = useImpressionLogging(feed.prompts);
   useAutomaticGeneration(topics.data, feed.needsPrompts, generation.mutate);
 
-  const isGenerating = generation.isPending && !generation.isPaused;
+  const isGenerating = isOnline && (generation.isPending || isGenerationQueued);
   const error = generation.error ?? feed.error;
   const retry = generation.error ? refreshFeed : feed.reload;
 
   function refreshFeed(): void {
-    if (generation.isPending) return;
+    if (isGenerating) return;
     generation.mutate(undefined, {
-      onSuccess: ({ hotCount, slowCount }) => {
+      onSuccess: (result) => {
+        if (!result) return;
         listRef.current?.scrollToOffset({ offset: 0, animated: true });
-        showToast({ message: t('toasts.refreshed', { count: hotCount + slowCount }) });
+        showToast({
+          message: t('toasts.refreshed', { count: result.hotCount + result.slowCount }),
+        });
       },
       onSettled: () => setIsPulled(false),
     });
@@ -112,7 +116,7 @@ export function FeedScreen(): ReactElement {
         value={segment}
         onChange={setSegment}
       />
-      <OfflineBanner message={t(generation.isPaused ? 'refreshWaiting' : 'offline')} />
+      <OfflineBanner message={t(isGenerationQueued ? 'refreshWaiting' : 'offline')} />
       {error && isOnline && feed.prompts.length > 0 && (
         <Banner
           tone="error"

@@ -16,7 +16,8 @@ import type {
   PatchedPromptStatusRequest,
   Prompt,
 } from '@/api/generated/types.gen';
-import { useApi, useWriteQueue } from '@/api/use-api';
+import { useApi, usePendingWrites, useWriteQueue } from '@/api/use-api';
+import { useSendOrQueue } from '@/api/use-send-or-queue';
 
 import { flattenPages, upsertPrompt, type PromptPages } from './prompt-lists';
 
@@ -24,6 +25,7 @@ export type PromptFilter = Prompt['type'] | 'saved';
 export type EditableStatus = NonNullable<PatchedPromptStatusRequest['status']>;
 
 const LISTS_KEY = ['prompts', 'list'];
+const GENERATION_URL = '/prompts/generate';
 
 export function usePromptList(filter: PromptFilter): UseInfiniteQueryResult<PromptPages> {
   const api = useApi();
@@ -72,16 +74,26 @@ export function useSetPromptStatus(): (prompt: Prompt, status: EditableStatus) =
   );
 }
 
-export function useGeneratePrompts(): UseMutationResult<GenerationResult, Error, void> {
-  const api = useApi();
+/** Offline, the generation is queued as a write, which survives a restart, and the result is null. */
+export function useGeneratePrompts(): UseMutationResult<GenerationResult | null, Error, void> {
+  const { t } = useTranslation('feed');
   const queryClient = useQueryClient();
+  const sendOrQueue = useSendOrQueue();
   return useMutation({
-    // Offline, the refresh waits for a connection.
-    networkMode: 'online',
-    mutationFn: async () => (await api.post<GenerationResult>('/prompts/generate')).data,
+    mutationFn: () =>
+      sendOrQueue<GenerationResult>({
+        method: 'POST',
+        url: GENERATION_URL,
+        label: t('writes.refresh'),
+        queryKeys: [LISTS_KEY],
+      }),
     // A failed generation may still have stored Hot Takes.
     onSettled: () => queryClient.invalidateQueries({ queryKey: LISTS_KEY }),
   });
+}
+
+export function useIsGenerationQueued(): boolean {
+  return usePendingWrites().some(({ url }) => url === GENERATION_URL);
 }
 
 export function findCachedPrompt(

@@ -1,29 +1,25 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { ErrorState } from '@/components/error-state';
-import { Screen } from '@/components/screen';
 import { AccountOffers } from '@/features/account/account-offers';
 import { useProfileQuery } from '@/features/profile/profile-queries';
 import { ReminderSync } from '@/features/reminder/reminder-sync';
+import { useIsEntitled } from '@/features/subscription/subscription-provider';
 
 import { renderGatedScreen } from './gated-screen';
 import { LaunchScreen } from './launch-screen';
+import { OfflineDataLoader } from './offline-data-loader';
+import { ProfileErrorScreen } from './profile-error-screen';
 
 const RECORDER_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 // On iOS a swipe anywhere would go back, which competes with the timeline and the cover scrubber.
 const REVIEW_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function AccountStack(): ReactElement {
+  const isEntitled = useIsEntitled();
   const { data, error, isPaused, refetch } = useProfileQuery();
 
-  if (!data && (error || isPaused)) {
-    return (
-      <Screen>
-        <ErrorState error={error} onRetry={refetch} />
-      </Screen>
-    );
-  }
+  if (!data && (error || isPaused)) return <ProfileErrorScreen error={error} onRetry={refetch} />;
   if (!data) return <LaunchScreen />;
 
   const isOnboarded = data.profile !== null;
@@ -55,6 +51,7 @@ export function AccountStack(): ReactElement {
       </Stack>
       {isOnboarded && <ReminderSync />}
       {isOnboarded && <AccountOffers />}
+      {isOnboarded && isEntitled && <OfflineDataLoader />}
     </>
   );
 }

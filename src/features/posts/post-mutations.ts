@@ -33,7 +33,7 @@ export function useSchedulePost(entry: QueueEntry): UseMutationResult<void, Erro
     // An unsent post is replaced, because the server may yet refuse it for its old time.
     writeQueue.enqueue(
       post && pendingChange !== 'createPost'
-        ? createRescheduleWrite(post.id, fields)
+        ? createRescheduleWrite(post, fields)
         : createPostWrite({ id: randomUUID(), takeId, channelIds, ...fields }),
     );
   }
@@ -50,7 +50,7 @@ export function useCancelPost(): UseMutationResult<void, Error, Post> {
 
   async function cancelPost(post: Post): Promise<void> {
     if (isOnline || isAwaitingPublication(post)) await sendAction(post, 'cancel');
-    else writeQueue.enqueue(createCancelWrite(post.id));
+    else writeQueue.enqueue(createCancelWrite(post));
     await uploadQueue.cancel(post.takeId);
   }
 
@@ -67,11 +67,9 @@ export function useRetryPost(): UseMutationResult<void, Error, Post> {
 export function useDeleteEntry(): UseMutationResult<void, Error, QueueEntry> {
   const api = useApi();
   const removeTake = useRemoveTake();
-  const writeQueue = useWriteQueue();
 
-  async function deleteEntry({ takeId, post, rejection }: QueueEntry): Promise<void> {
+  async function deleteEntry({ takeId, post }: QueueEntry): Promise<void> {
     if (post && isAwaitingPublication(post)) await api.post(`/posts/${post.id}/cancel`);
-    if (rejection) writeQueue.dismiss(rejection);
     await removeTake(takeId);
   }
 

@@ -1,9 +1,11 @@
 import type {
   CreatePostRequest,
+  Post,
   ReschedulePostRequest,
   TakeCreationRequest,
 } from '@/api/generated/types.gen';
 import type { Write } from '@/api/write-queue';
+import { getTakeUrl } from '@/features/takes/take-writes';
 import { i18n } from '@/i18n/i18n';
 
 /** What a queued write does to the Queue. */
@@ -14,18 +16,23 @@ export type QueueChange =
   | { kind: 'reschedulePost'; postId: string; request: ReschedulePostRequest }
   | { kind: 'cancelPost'; postId: string };
 
+type PostReference = Pick<Post, 'id' | 'takeId'>;
+
 export const POST_QUERY_KEYS = [['takes'], ['posts']];
 
 export function createPostWrite(body: CreatePostRequest): Write {
-  return createWrite('/posts', i18n.t('queue:writes.create'), body);
+  return createWrite(body.takeId, '/posts', i18n.t('queue:writes.create'), body);
 }
 
-export function createRescheduleWrite(postId: string, body: ReschedulePostRequest): Write {
-  return createWrite(`/posts/${postId}/reschedule`, i18n.t('queue:writes.reschedule'), body);
+export function createRescheduleWrite(
+  { id, takeId }: PostReference,
+  body: ReschedulePostRequest,
+): Write {
+  return createWrite(takeId, `/posts/${id}/reschedule`, i18n.t('queue:writes.reschedule'), body);
 }
 
-export function createCancelWrite(postId: string): Write {
-  return createWrite(`/posts/${postId}/cancel`, i18n.t('queue:writes.cancel'));
+export function createCancelWrite({ id, takeId }: PostReference): Write {
+  return createWrite(takeId, `/posts/${id}/cancel`, i18n.t('queue:writes.cancel'));
 }
 
 /** Returns null for a write that does not affect the Queue. */
@@ -51,6 +58,13 @@ export function parseQueueChange({ method, url, body }: Write): QueueChange | nu
   }
 }
 
-function createWrite(url: string, label: string, body?: unknown): Write {
-  return { method: 'POST', url, body, label, queryKeys: POST_QUERY_KEYS };
+function createWrite(takeId: string, url: string, label: string, body?: unknown): Write {
+  return {
+    method: 'POST',
+    url,
+    parentUrl: getTakeUrl(takeId),
+    body,
+    label,
+    queryKeys: POST_QUERY_KEYS,
+  };
 }

@@ -100,7 +100,7 @@ export function usePostTimes(): UseQueryResult<PostTimes> {
   });
 }
 
-function useQueuePages(filter: QueueFilter): UseInfiniteQueryResult<QueueItem[]> {
+export function useQueuePages(filter: QueueFilter): UseInfiniteQueryResult<QueueItem[]> {
   const api = useApi();
   const section = filter === 'all' ? undefined : filter;
   return useInfiniteQuery({

@@ -7,12 +7,12 @@ import { Text } from '@/components/text';
 
 import { EditorScreen } from './editor-screen';
 import { ExperienceField } from './profile-fields';
-import { useProfile } from './profile-queries';
+import { useEditableProfile } from './profile-queries';
 import { experienceSchema } from './profile-schema';
 
 export function ExperienceScreen(): ReactElement {
   const { t } = useTranslation('profile');
-  const { experienceNotes } = useProfile();
+  const { experienceNotes } = useEditableProfile();
   const form = useForm({
     resolver: zodResolver(experienceSchema),
     defaultValues: { experienceNotes },

@@ -14,7 +14,7 @@ import type {
   Profile,
   ProfileState,
 } from '@/api/generated/types.gen';
-import { useApi, useWriteQueue } from '@/api/use-api';
+import { useApi, useRejectedFields, useWriteQueue } from '@/api/use-api';
 import type { Write } from '@/api/write-queue';
 
 import { getPhoneTimezone } from './timezones';
@@ -34,6 +34,11 @@ export function useProfile(): Profile {
   const profile = useProfileQuery().data?.profile;
   if (!profile) throw new Error('useProfile was called before the profile was loaded.');
   return profile;
+}
+
+/** Returns what an editor opens with: the profile, and over it any text that the server rejected. */
+export function useEditableProfile(): Profile {
+  return { ...useProfile(), ...useRejectedFields<Profile>('/profile') };
 }
 
 /** Returns the timezone of streaks and posting times, or the phone's until the profile loads. */
@@ -69,6 +74,7 @@ export function useUpdateProfile(): (changes: PatchedProfileUpdateRequest) => vo
         url: '/profile',
         body: changes,
         label: t('write'),
+        editorPath: getEditorPath(changes),
         queryKeys: [PROFILE_QUERY_KEY],
       });
       queryClient.setQueryData<ProfileState>(PROFILE_QUERY_KEY, (state) =>
@@ -77,6 +83,11 @@ export function useUpdateProfile(): (changes: PatchedProfileUpdateRequest) => vo
     },
     [queryClient, t, writeQueue],
   );
+}
+
+function getEditorPath(changes: PatchedProfileUpdateRequest): string | undefined {
+  if ('experienceNotes' in changes) return '/settings/experience';
+  return 'displayName' in changes ? '/settings/profile' : undefined;
 }
 
 /** True if `changes` sets every field of `write`, whose retry would then undo them. */

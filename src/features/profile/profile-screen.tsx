@@ -13,7 +13,7 @@ import { useSession } from '@/features/session/account-provider';
 
 import { EditorScreen } from './editor-screen';
 import { IdentityFields } from './profile-fields';
-import { useProfile } from './profile-queries';
+import { useEditableProfile, useProfile } from './profile-queries';
 import { identitySchema } from './profile-schema';
 import { TimezoneOffer } from './timezone-offer';
 import { getTimezoneCity } from './timezones';
@@ -21,7 +21,8 @@ import { getTimezoneCity } from './timezones';
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation('profile');
   const { email } = useSession();
-  const { displayName, niche, timezone } = useProfile();
+  const { timezone } = useProfile();
+  const { displayName, niche } = useEditableProfile();
   const form = useForm({
     resolver: zodResolver(identitySchema),
     defaultValues: { displayName, niche },

@@ -74,6 +74,14 @@ it('waits for a connection, and then transcribes', async () => {
   expect(screen.getByText('We didn’t hear any speech')).toBeVisible();
 });
 
+it('sends the audio again when it never arrived', async () => {
+  const handleUpload = jest.fn(() => ({ ...NO_WORDS, status: 'ready' }));
+  overrideUpload(handleUpload.mockImplementationOnce(loseResponse), 'recorded');
+  await renderApp(device, REVIEW_URL);
+
+  expect(screen.getByText('We didn’t hear any speech')).toBeVisible();
+});
+
 it('offers to try again when the audio never arrived', async () => {
   overrideUpload(loseResponse, 'recorded');
   await renderApp(device, REVIEW_URL);

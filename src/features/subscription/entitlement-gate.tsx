@@ -9,6 +9,8 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { ScreenCoveredContext } from '@/components/sheet';
+
 import { AccessCheck } from './access-check';
 import { Paywall } from './paywall';
 import { PurchaseSuccess } from './purchase-success';
@@ -45,7 +47,9 @@ export function EntitlementGate({
   return (
     <View style={styles.fill}>
       <View style={isCovered ? styles.hidden : styles.fill}>
-        {isMounted && <DeferralContext value={setIsDeferred}>{children}</DeferralContext>}
+        <ScreenCoveredContext value={isCovered}>
+          {isMounted && <DeferralContext value={setIsDeferred}>{children}</DeferralContext>}
+        </ScreenCoveredContext>
       </View>
       {isPaywallShown && <Paywall inTab={inTab} />}
       {isSuccessShown && <PurchaseSuccess inTab={inTab} onEnd={endSuccess} />}

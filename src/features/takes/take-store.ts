@@ -155,7 +155,8 @@ export class TakeStore {
     );
     if (!this.isOpen) return;
     const takes = results.flatMap((take) => take ?? []);
-    takes.filter((take) => take.status === 'recorded').forEach((take) => this.sendCreation(take));
+    // Only a transcript proves that the server has the take.
+    takes.filter((take) => take.status !== 'ready').forEach((take) => this.sendCreation(take));
     this.state.setState({ takes: new Map(takes.map((take) => [take.id, take])) });
     for (const take of takes) {
       if (take.hasUnsentEdits) this.scheduleSync(take.id);

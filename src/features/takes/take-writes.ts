@@ -5,6 +5,10 @@ import { i18n } from '@/i18n/i18n';
 import { getActiveCuts } from './take-cuts';
 import type { LocalTake } from './take-record';
 
+export function getTakeUrl(id: string): string {
+  return `/takes/${id}`;
+}
+
 export function createCreationWrite(take: LocalTake): Write {
   const { id, promptId, question, durationMs, createdAt } = take;
   const body: TakeCreationRequest = {
@@ -18,6 +22,7 @@ export function createCreationWrite(take: LocalTake): Write {
     method: 'POST',
     url: '/takes',
     body,
+    parentUrl: getTakeUrl(id),
     label: i18n.t('takes:writes.create'),
     queryKeys: [['takes'], ['posts']],
   };
@@ -34,8 +39,9 @@ export function createEditWrite(take: LocalTake): Write {
   };
   return {
     method: 'PATCH',
-    url: `/takes/${id}`,
+    url: getTakeUrl(id),
     body,
+    parentUrl: getTakeUrl(id),
     label: i18n.t('takes:writes.edit'),
     queryKeys: [],
   };
@@ -44,7 +50,7 @@ export function createEditWrite(take: LocalTake): Write {
 export function createDeletionWrite(id: string): Write {
   return {
     method: 'DELETE',
-    url: `/takes/${id}`,
+    url: getTakeUrl(id),
     label: i18n.t('takes:writes.delete'),
     queryKeys: [['takes'], ['posts']],
   };
@@ -55,5 +61,5 @@ export function isCreationWrite({ method, url, body }: Write, id: string): boole
 }
 
 export function isEditWrite({ method, url }: Write, id: string): boolean {
-  return method === 'PATCH' && url === `/takes/${id}`;
+  return method === 'PATCH' && url === getTakeUrl(id);
 }

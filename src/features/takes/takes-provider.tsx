@@ -4,6 +4,7 @@ import { useWriteQueue } from '@/api/use-api';
 import { useSession } from '@/features/session/account-provider';
 import { useServices } from '@/services/services';
 
+import { DeletionSync } from './deletion-sync';
 import { TakeStore } from './take-store';
 import { TranscriptionJobs } from './transcription-jobs';
 import { TakeStoreContext } from './use-takes';
@@ -22,6 +23,7 @@ export function TakesProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <TakeStoreContext value={store}>
       <TranscriptionJobs />
+      <DeletionSync />
       {children}
     </TakeStoreContext>
   );

@@ -1,6 +1,6 @@
 import { useQueries } from '@tanstack/react-query';
 
-import { isApiError } from '@/api/api-error';
+import { isApiError, PLAN_REFUSAL_CODE } from '@/api/api-error';
 import { useApi } from '@/api/use-api';
 import { useServices } from '@/services/services';
 
@@ -30,7 +30,7 @@ export function TranscriptionJobs(): null {
       staleTime: 0,
       gcTime: 0,
       // A retry waits for the connection. A purchase repeats a query that was refused.
-      retry: (_failureCount: number, error: Error) => !isApiError(error, 'subscription_required'),
+      retry: (_failureCount: number, error: Error) => !isApiError(error, PLAN_REFUSAL_CODE),
       meta: { persist: false },
     })),
   });

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
-import { isApiError } from '@/api/api-error';
+import { isApiError, isOutageError, PLAN_REFUSAL_CODE } from '@/api/api-error';
 import type { Transcription } from '@/api/generated/types.gen';
 import type { Services } from '@/services/services';
 
@@ -23,21 +23,28 @@ export async function advanceTranscription(id: string, dependencies: Dependencie
   const take = store.getTake(id);
   if (!take) return;
 
+  let isResending = false;
   try {
-    const transcription =
-      take.status === 'recorded'
-        ? await sendAudio(take, dependencies)
-        : (await api.get<Transcription>(`/takes/${id}/transcript`)).data;
+    let transcription = take.status === 'recorded' ? null : await fetchTranscription(id, api);
+    // "recorded" from the server means that the audio never arrived.
+    if (transcription === null || transcription.status === 'recorded') {
+      isResending = transcription !== null;
+      transcription = await sendAudio(take, dependencies);
+    }
     if (transcription.status === 'ready') store.applyTranscription(id, transcription);
-    // "recorded" here means that the audio never arrived.
     else store.setStatus(id, transcription.status === 'processing' ? 'processing' : 'failed');
   } catch (error) {
-    if (!onlineManager.isOnline() || isApiError(error, 'subscription_required')) throw error;
+    const isUnavailable = !onlineManager.isOnline() || isOutageError(error);
+    if (isUnavailable || isApiError(error, PLAN_REFUSAL_CODE)) throw error;
     if (!isApiError(error) && store.getTake(id)) services.crashReporter.reportError(error);
-    // Without a clear answer, the job may be running.
+    // Without a clear answer, the job may be running. The audio is resent only once.
     const isOutcomeUnknown = isApiError(error) && (error.status === 0 || error.status >= 500);
-    store.setStatus(id, isOutcomeUnknown ? 'processing' : 'failed');
+    store.setStatus(id, isOutcomeUnknown && !isResending ? 'processing' : 'failed');
   }
+}
+
+async function fetchTranscription(id: string, api: AxiosInstance): Promise<Transcription> {
+  return (await api.get<Transcription>(`/takes/${id}/transcript`)).data;
 }
 
 async function sendAudio(take: LocalTake, { api, services }: Dependencies): Promise<Transcription> {
