@@ -9,7 +9,6 @@ from pathlib import Path
 
 from django.conf import settings
 from moonshine_voice import get_assets_path
-from pocketsphinx import LogMath, NGramModel, get_model_path
 
 from daytake.speech.acoustics import Samples, Signal, normalize_peak
 from daytake.speech.alignment import Aligner
@@ -18,6 +17,7 @@ from daytake.speech.chunks import Chunk, create_chunks
 from daytake.speech.detection import MIN_SPEECH_MS, SpeechDetector
 from daytake.speech.fillers import flag_fillers
 from daytake.speech.moonshine import MoonshineModel
+from daytake.speech.rescoring import LanguageModel, rescore_texts
 from daytake.speech.silences import find_silences, trim_words
 from daytake.speech.spelling import normalize_spelling
 from daytake.speech.transcript import Transcript, Word
@@ -34,8 +34,7 @@ class SpeechEngine:
         self._thread_count = thread_count
         self._detector = SpeechDetector(model_directory)
         self._model = MoonshineModel(model_directory)
-        self._language_model = NGramModel.readfile(get_model_path("en-us/en-us.lm.bin"))
-        self._log_math = LogMath()
+        self.language_model = LanguageModel()
         self._aligner = Aligner()
 
     def transcribe_audio(
@@ -45,7 +44,7 @@ class SpeechEngine:
         signal = Signal(samples)
         if signal.duration_ms < MIN_SPEECH_MS:
             return Transcript(words=[], silences=[], levels=[])
-        term_bias = create_term_bias(expected_phrases, self.get_log_probability)
+        term_bias = create_term_bias(expected_phrases, self.language_model.get_log_probability)
         pending_ranges, speech_ranges = tee(self._detector.detect_speech(signal))
         with _transcription_lock, ThreadPoolExecutor(self._thread_count) as executor:
             words_by_chunk = executor.map(
@@ -61,11 +60,9 @@ class SpeechEngine:
     def _transcribe_chunk(self, signal: Signal, chunk: Chunk, term_bias: WordBias) -> list[Word]:
         samples = normalize_peak(chunk.get_samples(signal), CHUNK_PEAK)
         text_scores = search_beam(self._model, samples, term_bias)
+        text_scores = rescore_texts(text_scores, self.language_model)
         words = self._aligner.align_best_text(samples, text_scores) if text_scores else []
         return [chunk.map_to_signal(word) for word in words]
-
-    def get_log_probability(self, word: str) -> float:
-        return float(self._log_math.log_to_ln(self._language_model.prob([word])))
 
 
 @cache

@@ -1,8 +1,10 @@
+import numpy as np
 import pytest
 
 from daytake.speech.alignment import Aligner
 from daytake.speech.pronunciation import spell_out
-from daytake.speech.tests.audio import generate_speech
+from daytake.speech.rescoring import LanguageModel, rescore_texts
+from daytake.speech.tests.audio import generate_noise, generate_speech
 
 
 @pytest.fixture(scope="module")
@@ -35,6 +37,16 @@ def test_text_that_skips_speech_is_rejected(aligner):
     words = aligner.align_best_text(generate_speech(text), {"Save a little": 0, text: -2})
 
     assert [word.text for word in words] == text.split()
+
+
+@pytest.mark.parametrize("spoken_count", [1, 2])
+def test_repeated_phrase_is_kept_only_if_it_was_spoken(aligner, spoken_count):
+    samples = np.concatenate(
+        [generate_speech("Take a pause. " * spoken_count), generate_noise(900)]
+    )
+    text_scores = rescore_texts({"Take a pause. Take a pause.": 0}, LanguageModel())
+
+    assert len(aligner.align_best_text(samples, text_scores)) == 3 * spoken_count
 
 
 @pytest.mark.parametrize(

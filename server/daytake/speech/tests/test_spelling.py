@@ -10,6 +10,7 @@ from daytake.speech.transcript import Word
         ("so i think i'm done", "So I think I'm done"),
         ("it works. try it", "It works. Try it"),
         ("at 9 a.m. today", "At 9 a.m. today"),
+        ("quite different And I said", "Quite different and I said"),
         ("yes,, it does", "Yes, it does"),
         ("open an ira. Iphone users", "Open an IRA. iPhone users"),
         ("start budgeting", "Start budgeting"),
