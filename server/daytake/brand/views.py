@@ -35,6 +35,8 @@ class BrandGuidelinesView(APIView):
 
 
 class RunBrandCheckView(APIView):
+    throttle_scope = "brand_check"
+
     @extend_schema(
         operation_id="runBrandCheck",
         request=RunBrandCheckSerializer,

@@ -8,5 +8,5 @@ class TranscriptionConfig(AppConfig):
 
     def ready(self) -> None:
         import_module("daytake.transcription.receivers")
-        # Services send tasks by name, and a task's queue is known only once it is registered.
+        # Services send tasks by name, which requires them to be registered.
         import_module("daytake.transcription.tasks")

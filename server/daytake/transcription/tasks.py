@@ -6,7 +6,7 @@ from django.core.files.storage import default_storage
 from daytake.transcription import services
 
 
-@shared_task(queue="transcription", time_limit=services.LEASE_DURATION.seconds)
+@shared_task(time_limit=services.LEASE_DURATION.seconds)
 def transcribe_take(take_id: str) -> None:
     services.run_transcription(take_id=UUID(take_id))
 

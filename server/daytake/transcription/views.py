@@ -15,6 +15,7 @@ from daytake.transcription.validation import validate_size
 
 class TranscribeView(APIView):
     parser_classes = [MultiPartParser]
+    throttle_scope = "transcription"
 
     @extend_schema(
         operation_id="transcribeTake",
