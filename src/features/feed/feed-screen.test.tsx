@@ -80,6 +80,15 @@ test('a new subscriber’s Feed fills by itself', async () => {
   expect(screen.getByText(LESSON_1)).toBeOnTheScreen();
 });
 
+test('a Feed with only saved prompts fills by itself', async () => {
+  const savedPrompt: Prompt = { ...createFakePrompt(2), status: 'saved' };
+
+  await renderApp(createDevice([savedPrompt], [createFakePrompt(1)]));
+  await advanceTime(500);
+
+  expect(screen.getByText(LESSON_1)).toBeOnTheScreen();
+});
+
 test('without topics the Feed links to Topics', async () => {
   const device = createDevice([]);
   device.server.override(createRoute('GET', '/topics', () => []));

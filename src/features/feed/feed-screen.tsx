@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
+import { router, useScrollToTop } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -48,6 +48,7 @@ export function FeedScreen(): ReactElement {
   const generation = useGeneratePrompts();
   const isGenerationQueued = useIsGenerationQueued();
   const viewabilityProps = useImpressionLogging(feed.prompts);
+  useScrollToTop(listRef);
   useAutomaticGeneration(topics.data, feed.needsPrompts, generation.mutate);
 
   const isGenerating = isOnline && (generation.isPending || isGenerationQueued);

@@ -3,7 +3,7 @@ import { useCallback, useRef } from 'react';
 
 import type { Topic } from '@/api/generated/types.gen';
 
-/** Calls `generatePrompts` the first time the Feed is empty, and after a topic is added. */
+/** Calls `generatePrompts` the first time `needsPrompts` is true, and after a topic is added. */
 export function useAutomaticGeneration(
   topics: Topic[] | undefined,
   needsPrompts: boolean,

@@ -11,7 +11,7 @@ export interface Feed {
   prompts: Prompt[];
   /** True once the segment's lists have data, from the cache or the server. */
   isLoaded: boolean;
-  /** True if the server has just confirmed that no segment has a prompt. */
+  /** True if the server has just confirmed that the Feed has only saved prompts, or none. */
   needsPrompts: boolean;
   isLoadingMore: boolean;
   error: Error | null;
@@ -39,7 +39,7 @@ export function useFeed(segment: Segment, nowMs: number): Feed {
   return {
     prompts: promptsBySegment[segment],
     isLoaded: queries.every((query) => query.data),
-    needsPrompts: isSettled && promptsBySegment.all.length === 0,
+    needsPrompts: isSettled && promptsBySegment.all.every(({ status }) => status === 'saved'),
     isLoadingMore: queries.some((query) => query.isFetchingNextPage),
     error: queries.find((query) => query.error)?.error ?? null,
     loadMore: () =>
