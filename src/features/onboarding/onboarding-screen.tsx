@@ -68,7 +68,7 @@ export function OnboardingScreen(): ReactElement {
   }
 
   if (step === 'topics') {
-    const count = topics.length + (topicForm.hasTypedLabel ? 1 : 0);
+    const count = topics.length + topicForm.typedLabelCount;
     return (
       <OnboardingStep
         name={step}

@@ -1,9 +1,8 @@
 import {
+  createNewLabelsSchema,
   experienceSchema,
-  getNewTopicError,
   identitySchema,
   MAX_TOPIC_COUNT,
-  topicSchema,
 } from './profile-schema';
 
 test.each([
@@ -28,11 +27,24 @@ test.each([
 });
 
 test('a topic of 41 characters is invalid', () => {
-  expect(topicSchema.safeParse({ label: 'x'.repeat(41) }).success).toBe(false);
+  expect(createNewLabelsSchema([]).safeParse('x'.repeat(41)).success).toBe(false);
 });
 
 test('a pasted topic loses its extra whitespace and NUL characters', () => {
-  expect(topicSchema.parse({ label: ' Index\u00a0\n funds\0' })).toEqual({ label: 'Index funds' });
+  expect(createNewLabelsSchema([]).parse(' Index\u00a0\n funds\0')).toEqual(['Index funds']);
+});
+
+test.each([
+  [
+    'crate training, recall;separation anxiety,',
+    ['crate training', 'recall', 'separation anxiety'],
+  ],
+  ['#sourdough #rye', ['#sourdough', '#rye']],
+  ['Recall, recall', ['Recall']],
+  ['Your first $1,000', ['Your first $1,000']],
+  ['My #1 rule', ['My #1 rule']],
+])('the typed text "%s" gives the topics %j', (text, expectedLabels) => {
+  expect(createNewLabelsSchema([]).parse(text)).toEqual(expectedLabels);
 });
 
 test('the 31st topic is refused', () => {
@@ -41,8 +53,8 @@ test('the 31st topic is refused', () => {
     source: 'custom' as const,
   }));
 
-  expect(getNewTopicError(topics.slice(1), 'Taxes')).toBeUndefined();
-  expect(getNewTopicError(topics, 'Taxes')).toBe(
-    'You can have 30 topics. Remove one to add another.',
-  );
+  expect(createNewLabelsSchema(topics.slice(1)).parse('Taxes')).toEqual(['Taxes']);
+  expect(
+    createNewLabelsSchema(topics.slice(1)).safeParse('Taxes, Debt').error?.issues[0]?.message,
+  ).toBe('You can have 30 topics. Remove one to add another.');
 });

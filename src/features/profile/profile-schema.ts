@@ -10,6 +10,8 @@ export const MAX_EXPERIENCE_LENGTH = 2000;
 export const MAX_TOPIC_LENGTH = 40;
 export const MAX_TOPIC_COUNT = 30;
 const MIN_LINE_LENGTH = 2;
+/** A comma other than a thousands separator, a semicolon, or the gap before a hashtag. */
+const TOPIC_SEPARATOR = /,(?!\d{3})|;|\s(?=#[a-z])/i;
 
 /** PostgreSQL cannot store NUL, which pasted text may contain invisibly. */
 function normalizeText(text: string): string {
@@ -45,9 +47,28 @@ export const experienceSchema = z.object({
   experienceNotes: createTextSchema(normalizeText, 0, MAX_EXPERIENCE_LENGTH),
 });
 
-export const topicSchema = z.object({
-  label: createTextSchema(normalizeLine, MIN_LINE_LENGTH, MAX_TOPIC_LENGTH),
-});
+const topicLabelSchema = createTextSchema(normalizeLine, MIN_LINE_LENGTH, MAX_TOPIC_LENGTH);
+
+/** Parses the "Add topic" field, which holds one label or a list, into labels new to `topics`. */
+export function createNewLabelsSchema(topics: NewTopicRequest[]): z.ZodType<string[], string> {
+  return z.string().transform((text, context) => {
+    const newTopics: NewTopicRequest[] = [];
+    const parts = splitTopicList(text);
+    for (const part of parts.length > 0 ? parts : ['']) {
+      const { data: label = '', error } = topicLabelSchema.safeParse(part);
+      if (findTopic(newTopics, label)) continue;
+      const message =
+        error?.issues[0]?.message ?? getNewTopicError([...topics, ...newTopics], label);
+      if (message) context.addIssue({ code: 'custom', message });
+      else newTopics.push({ label, source: 'custom' });
+    }
+    return newTopics.map(({ label }) => label);
+  });
+}
+
+export function splitTopicList(text: string): string[] {
+  return text.split(TOPIC_SEPARATOR).filter((part) => part.trim() !== '');
+}
 
 export function findTopic<Item extends NewTopicRequest>(
   topics: Item[],
@@ -57,7 +78,7 @@ export function findTopic<Item extends NewTopicRequest>(
 }
 
 /** Returns why `label` cannot be added to `topics`, or undefined if it can. */
-export function getNewTopicError(topics: NewTopicRequest[], label: string): string | undefined {
+function getNewTopicError(topics: NewTopicRequest[], label: string): string | undefined {
   const duplicate = findTopic(topics, label);
   if (duplicate) return i18n.t('profile:errors.duplicateTopic', { label: duplicate.label });
   if (topics.length < MAX_TOPIC_COUNT) return undefined;

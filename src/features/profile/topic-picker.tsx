@@ -105,7 +105,7 @@ export function TopicPicker<Item extends NewTopicRequest>({
         hideLabel
         placeholder={t('topics.add')}
         hint={isFull ? t('errors.tooManyTopics', { limit: MAX_TOPIC_COUNT }) : undefined}
-        limit={form.hasTypedLabel ? MAX_TOPIC_LENGTH : undefined}
+        limit={form.typedLabelCount === 1 ? MAX_TOPIC_LENGTH : undefined}
         returnKeyType="done"
         submitBehavior={form.hasTypedLabel ? 'submit' : 'blurAndSubmit'}
         onSubmitEditing={() => form.hasTypedLabel && form.addTypedLabel()}

@@ -1,14 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch, type Control } from 'react-hook-form';
+import { z } from 'zod';
 
 import type { NewTopicRequest } from '@/api/generated/types.gen';
 
-import { getNewTopicError, topicSchema } from './profile-schema';
+import { createNewLabelsSchema, splitTopicList } from './profile-schema';
 
 export interface TopicForm {
-  control: Control<{ label: string }>;
+  control: Control<{ label: string }, unknown, { label: string[] }>;
   /** True while the "Add topic" field holds text that was not added. */
   hasTypedLabel: boolean;
+  /** More than 1 if the field holds a list. */
+  typedLabelCount: number;
   /** Resolves to false, and shows the reason under the field, if the label was not added. */
   addTypedLabel(): Promise<boolean>;
 }
@@ -17,10 +20,7 @@ export function useTopicForm(
   topics: NewTopicRequest[],
   onAdd: (topic: NewTopicRequest) => void,
 ): TopicForm {
-  const schema = topicSchema.superRefine(({ label }, context) => {
-    const message = getNewTopicError(topics, label);
-    if (message) context.addIssue({ code: 'custom', path: ['label'], message });
-  });
+  const schema = z.object({ label: createNewLabelsSchema(topics) });
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { label: '' },
@@ -29,8 +29,8 @@ export function useTopicForm(
 
   async function addTypedLabel(): Promise<boolean> {
     let isAdded = false;
-    await handleSubmit(({ label }) => {
-      onAdd({ label, source: 'custom' });
+    await handleSubmit(({ label: labels }) => {
+      labels.forEach((label) => onAdd({ label, source: 'custom' }));
       isAdded = true;
     })();
     // Resetting inside the handler would leave the form submitted, and validating each keystroke.
@@ -38,5 +38,6 @@ export function useTopicForm(
     return isAdded;
   }
 
-  return { control, hasTypedLabel: typedLabel.trim() !== '', addTypedLabel };
+  const typedLabelCount = splitTopicList(typedLabel).length;
+  return { control, hasTypedLabel: typedLabelCount > 0, typedLabelCount, addTypedLabel };
 }
