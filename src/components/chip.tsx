@@ -17,6 +17,8 @@ interface ChipProps {
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   disabled?: boolean;
+  /** Narrower, for a single row that must fit the screen. */
+  compact?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -28,6 +30,7 @@ export function Chip({
   icon,
   trailingIcon,
   disabled,
+  compact,
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const colors = useColors();
@@ -42,10 +45,11 @@ export function Chip({
       style={[
         styles.chip,
         { backgroundColor: selected ? colors.text : colors.surface },
+        compact && styles.compact,
         disabled && styles.disabled,
       ]}>
       {icon && <Icon icon={icon} size={16} color={color} strokeWidth={2.5} />}
-      <Text variant="bodyMedium" color={color} style={styles.label}>
+      <Text variant={compact ? 'footnoteStrong' : 'bodyMedium'} color={color} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} />}
@@ -63,6 +67,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.pill,
+  },
+  compact: {
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
   },
   label: { flexShrink: 1 },
   disabled: { opacity: DISABLED_OPACITY },

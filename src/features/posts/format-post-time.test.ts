@@ -1,4 +1,4 @@
-import { formatPostTime } from './format-post-time';
+import { formatAbsoluteTime, formatPostTime } from './format-post-time';
 
 const CLOCK = { nowMs: Date.parse('2027-03-13T23:30:00-05:00'), timezone: 'America/New_York' };
 
@@ -15,4 +15,8 @@ test.each([
 
 test('a day within a sentence is in lower case', () => {
   expect(formatPostTime('2027-03-14T18:00:00-04:00', CLOCK, 'inline')).toBe('tomorrow, 6:00 PM');
+});
+
+test('an absolute time gives the date of the next day', () => {
+  expect(formatAbsoluteTime('2027-03-14T18:00:00-04:00', CLOCK)).toBe('Mar 14, 6:00 PM');
 });

@@ -21,6 +21,13 @@ export function formatPostTime(instant: string | number, clock: Clock, context?:
   return i18n.t('queue:dayAndTime', { day: formatPostDay(instant, clock, context), time });
 }
 
+/** Returns "Jan 28, 6:00 PM", for a sentence about the past, where "tomorrow" would be ambiguous. */
+export function formatAbsoluteTime(instant: string, { timezone }: Clock): string {
+  const localTime = dayjs(instant).tz(timezone);
+  const time = localTime.format(getTimeFormat());
+  return i18n.t('queue:dayAndTime', { day: localTime.format('MMM D'), time });
+}
+
 /** Returns "Yesterday", "Jan 28" or, in another year, "Jan 28, 2026". */
 export function formatPostDay(instant: string | number, clock: Clock, context?: 'inline'): string {
   const localTime = dayjs(instant).tz(clock.timezone);

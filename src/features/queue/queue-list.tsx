@@ -1,6 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -29,6 +30,8 @@ export function QueueList({ filter }: { filter: QueueFilter }): ReactElement {
   const isOnline = useIsOnline();
   const isChannelConnected = useChannels().data?.[0]?.state === 'connected';
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<QueueRow>>(null);
+  useScrollToTop(listRef);
 
   function refreshQueue(): void {
     setIsRefreshing(true);
@@ -76,6 +79,7 @@ export function QueueList({ filter }: { filter: QueueFilter }): ReactElement {
   const hasRefreshFailed = isOnline && query.isError && !query.isFetchNextPageError;
   return (
     <FlashList
+      ref={listRef}
       testID="queue-list"
       data={createQueueRows(entries)}
       renderItem={renderRow}

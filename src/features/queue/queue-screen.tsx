@@ -40,6 +40,7 @@ export function QueueScreen(): ReactElement {
           <Chip
             key={filter}
             role="radio"
+            compact
             label={t(`filters.${filter}`)}
             selected={filter === selectedFilter}
             onPress={() => router.setParams({ filter })}
@@ -53,5 +54,5 @@ export function QueueScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   filterBar: { flexGrow: 0, flexShrink: 0 },
-  filters: { gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+  filters: { flexGrow: 1, gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
 });

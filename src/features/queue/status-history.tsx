@@ -13,7 +13,7 @@ import type { StatusChange } from '@/api/generated/types.gen';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
-import { formatPostTime, type Clock } from '@/features/posts/format-post-time';
+import { formatAbsoluteTime, formatPostTime, type Clock } from '@/features/posts/format-post-time';
 import { SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
@@ -41,7 +41,7 @@ export function StatusHistory({ recordedAt, history, clock }: StatusHistoryProps
     { name: 'recorded' as const, at: recordedAt, label: t('history.recorded') },
     ...history.map(({ status, at, scheduledAt, errorCode }) => {
       const name = status === 'draft' && errorCode ? ('held' as const) : status;
-      const time = formatPostTime(scheduledAt, clock, 'inline');
+      const time = formatAbsoluteTime(scheduledAt, clock);
       const reason = errorCode && t(`failures.${errorCode}`);
       return { name, at, label: t(`history.${name}`, { time, reason }) };
     }),
