@@ -3,7 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { CONTROL_HEIGHT, SPACING } from '@/theme/tokens';
+import type { ColorName } from '@/theme/colors';
+import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
 import { Icon } from './icon';
@@ -14,6 +15,8 @@ interface ListRowProps {
   icon?: LucideIcon;
   description?: string;
   value?: string;
+  /** The colour of a status dot before `value`. */
+  dotColor?: ColorName;
   /** Replaces the chevron of a pressable row. Pass null for a row that opens no screen. */
   trailing?: ReactNode;
   destructive?: boolean;
@@ -26,6 +29,7 @@ export function ListRow({
   icon,
   description,
   value,
+  dotColor,
   trailing,
   destructive,
   disabled,
@@ -50,9 +54,12 @@ export function ListRow({
         ) : null}
       </View>
       {value ? (
-        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
+        <View style={styles.value}>
+          {dotColor && <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />}
+          <Text color="textSecondary" numberOfLines={1} style={styles.shortText}>
+            {value}
+          </Text>
+        </View>
       ) : null}
       {trailing === undefined ? chevron : trailing}
     </>
@@ -78,9 +85,17 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
   text: { flex: 1 },
   shortText: { flexShrink: 1 },
-  value: { flex: 1, minWidth: 40, textAlign: 'right' },
+  value: {
+    flex: 1,
+    minWidth: 40,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+  },
+  dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
 });

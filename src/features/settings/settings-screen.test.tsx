@@ -10,7 +10,7 @@ test.each([
   [/^Brand guidelines/, '/settings/brand-guidelines'],
   ['Daily reminder, Off', '/settings/reminder'],
   [/^Channels, @/, '/settings/channels'],
-  [/^Subscription, /, '/settings/subscription'],
+  ['Subscription, Yearly', '/settings/subscription'],
   ['Passkeys', '/settings/passkeys'],
 ])('the row %s opens %s', async (name, expectedPath) => {
   const app = await renderApp(createTestDevice(), '/settings');

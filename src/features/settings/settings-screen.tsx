@@ -24,7 +24,7 @@ import { Text } from '@/components/text';
 import { usePasskeys } from '@/features/account/passkey-queries';
 import { SignOutSheet } from '@/features/account/sign-out-sheet';
 import { useBrandGuidelinesSummary } from '@/features/brand-check/guidelines-queries';
-import { useChannelSummary } from '@/features/channels/channel-queries';
+import { useChannels, useChannelSummary } from '@/features/channels/channel-queries';
 import { TimezoneOffer } from '@/features/profile/timezone-offer';
 import { useTopics } from '@/features/profile/topic-queries';
 import { useReminderSummary } from '@/features/reminder/use-reminder-summary';
@@ -32,6 +32,13 @@ import { useLegalLinks } from '@/features/subscription/use-legal-links';
 import { useSubscriptionSummary } from '@/features/subscription/use-subscription-summary';
 
 import { ProfileCard } from './profile-card';
+
+const CHANNEL_DOT_COLORS = {
+  disconnected: undefined,
+  connecting: undefined,
+  connected: 'success',
+  error: 'danger',
+} as const;
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
@@ -105,6 +112,7 @@ function CoachRows(): ReactElement {
 function AccountRows(): ReactElement {
   const { t } = useTranslation('settings');
   const channelSummary = useChannelSummary();
+  const channelState = useChannels().data?.[0]?.state;
   const subscriptionSummary = useSubscriptionSummary();
   const passkeyCount = usePasskeys().data?.length;
 
@@ -114,6 +122,7 @@ function AccountRows(): ReactElement {
         icon={Share2}
         label={t('channels')}
         value={channelSummary}
+        dotColor={channelState && CHANNEL_DOT_COLORS[channelState]}
         onPress={() => router.push('/settings/channels')}
       />
       <ListRow
