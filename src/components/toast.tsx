@@ -8,8 +8,9 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown, FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -31,6 +32,8 @@ const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 /** Keeps the toast below a screen's header, whose buttons stay usable. */
 const HEADER_CLEARANCE = 60;
+/** Keeps the toast above the tab bar or a pinned button. */
+const FOOTER_CLEARANCE = 76;
 
 export interface Toast {
   message: string;
@@ -69,16 +72,20 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+/** A toast with an action is at the bottom, within reach of a thumb. Any other is at the top. */
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss(): void }): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { message, tone, icon, action } = toast;
+  const position = action
+    ? { bottom: insets.bottom + FOOTER_CLEARANCE }
+    : { top: insets.top + HEADER_CLEARANCE };
 
   return (
-    <View style={[styles.layer, { top: insets.top + HEADER_CLEARANCE }]}>
+    <KeyboardStickyView enabled={Boolean(action)} style={[styles.layer, position]}>
       <Animated.View
         role="status"
-        entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
+        entering={(action ? FadeInDown : FadeInUp).duration(ANIMATION_DURATION_MS)}
         style={[styles.toast, { backgroundColor: colors.text }]}>
         <Icon
           icon={icon ?? (tone === 'error' ? CircleAlert : CircleCheck)}
@@ -102,7 +109,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss(): void }): R
           </Touchable>
         )}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -111,11 +118,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
-    alignItems: 'center',
     pointerEvents: 'box-none',
   },
   toast: {
-    maxWidth: '100%',
+    minHeight: TOUCH_TARGET + SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
@@ -124,7 +130,7 @@ const styles = StyleSheet.create({
     boxShadow: '0 6px 24px rgba(0, 0, 0, 0.25)',
     pointerEvents: 'box-none',
   },
-  message: { flexShrink: 1, paddingVertical: SPACING.md, pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: SPACING.md, pointerEvents: 'none' },
   action: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
