@@ -6,7 +6,7 @@ async function startDemo(): Promise<void> {
   const port = loadDevEnvironment().PREVIEW_PORT;
   await requireFreePort('PREVIEW_PORT', port);
   console.log(
-    `\n  Demo  http://localhost:${port}\n  Sign in with any address and any six digits.\n`,
+    `\n  Demo  http://localhost:${port}\n  Sign in with any address and the code 012345.\n`,
   );
   runProcesses([createExpoCommand({ port, apiUrl: '', isLan: false })]);
 }

@@ -13,6 +13,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const { width, height, insets } of DEVICES) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
+    // An open sheet moves to its new position.
+    await page.waitForTimeout(ANIMATION_WAIT_MS);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(ANIMATION_WAIT_MS);
