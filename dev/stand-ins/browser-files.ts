@@ -1,4 +1,4 @@
-import { createStore, delMany, get, keys, set, type UseStore } from 'idb-keyval';
+import { createStore, delMany, get, promisifyRequest, set, type UseStore } from 'idb-keyval';
 
 const objectUrls = new Map<string, string>();
 let store: UseStore | undefined;
@@ -31,8 +31,13 @@ export async function getObjectUrl(path: string): Promise<string> {
 
 /** Returns `path` if it is a file, and every path below it. */
 export async function listPaths(path: string): Promise<string[]> {
-  const allPaths = await keys<string>(getStore());
-  return allPaths.filter((candidate) => candidate === path || candidate.startsWith(`${path}/`));
+  const prefixRange = IDBKeyRange.bound(path, `${path}/\uffff`);
+  const keys = await getStore()('readonly', (files) =>
+    promisifyRequest(files.getAllKeys(prefixRange)),
+  );
+  return keys
+    .map(String)
+    .filter((candidate) => candidate === path || candidate.startsWith(`${path}/`));
 }
 
 export async function removePaths(paths: string[]): Promise<void> {
