@@ -27,6 +27,9 @@ const BADGES = {
   slow: { icon: Hourglass, background: 'infoSurface', foreground: 'infoText' },
 } as const;
 
+/** A longer question uses smaller type, so that Record stays on a small screen. */
+const LONG_QUESTION_LENGTH = 110;
+
 interface PromptCardProps {
   prompt: Prompt;
   nowMs: number;
@@ -40,6 +43,7 @@ export function PromptCard({ prompt, nowMs }: PromptCardProps): ReactElement {
     opacity: withTiming(isLeaving ? 0 : 1, { duration: ANIMATION_DURATION_MS }),
     transform: [{ scale: withTiming(isLeaving ? 0.94 : 1, { duration: ANIMATION_DURATION_MS }) }],
   }));
+  const isLong = prompt.question.length > LONG_QUESTION_LENGTH;
   const isSaved = prompt.status === 'saved';
 
   function startDismissal(): void {
@@ -62,7 +66,7 @@ export function PromptCard({ prompt, nowMs }: PromptCardProps): ReactElement {
             </Text>
           )}
         </View>
-        <Text role="heading" variant="heading" style={styles.question}>
+        <Text role="heading" variant={isLong ? 'headline' : 'heading'} style={styles.question}>
           {prompt.question}
         </Text>
         <PromptSource prompt={prompt} />
