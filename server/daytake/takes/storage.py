@@ -1,8 +1,13 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
+from functools import cached_property
 from pathlib import Path
 from typing import Protocol, cast
+from urllib.parse import quote
 
+from botocore.auth import S3SigV4QueryAuth
+from botocore.awsrequest import AWSRequest
+from botocore.credentials import Credentials
 from django.core.files.storage import default_storage
 from storages.backends.s3 import S3Storage
 
@@ -43,10 +48,15 @@ def get_media_storage() -> MediaStorage:
 
 
 class S3MediaStorage(S3Storage):  # type: ignore[misc]
+    """Uses the shared client of `bucket`, never `connection`, which is built for each thread.
+
+    Under ASGI each request has a new thread, and building a client takes over 100 ms.
+    """
+
     def create_upload_target(
         self, key: str, *, size_bytes: int, expires_in_seconds: int
     ) -> UploadTarget:
-        url = self.connection.meta.client.generate_presigned_url(
+        url = self.bucket.meta.client.generate_presigned_url(
             "put_object",
             Params={
                 "Bucket": self.bucket_name,
@@ -59,7 +69,11 @@ class S3MediaStorage(S3Storage):  # type: ignore[misc]
         return UploadTarget(url=url)
 
     def get_download_url(self, key: str, *, expires_in_seconds: int) -> str:
-        return str(self.url(key, expire=expires_in_seconds))
+        """Equal to `generate_presigned_url`, without its endpoint resolution for every URL."""
+        request = AWSRequest("GET", self._bucket_url + quote(key))
+        credentials = Credentials(self.access_key, self.secret_key)
+        S3SigV4QueryAuth(credentials, "s3", self.region_name, expires_in_seconds).add_auth(request)
+        return str(request.url)
 
     def download_file(self, key: str, path: Path) -> None:
         self.bucket.download_file(key, str(path))
@@ -69,3 +83,11 @@ class S3MediaStorage(S3Storage):  # type: ignore[misc]
 
     def list_keys(self, prefix: str) -> Iterator[str]:
         return (summary.key for summary in self.bucket.objects.filter(Prefix=prefix))
+
+    @cached_property
+    def _bucket_url(self) -> str:
+        """The prefix of every object's URL, in the addressing style that boto3 selects."""
+        url: str = self.bucket.meta.client.generate_presigned_url(
+            "get_object", Params={"Bucket": self.bucket_name, "Key": "key"}
+        )
+        return url.partition("?")[0].removesuffix("key")
