@@ -6,6 +6,7 @@ rows as message arguments and exception messages, so neither of those is written
 
 import logging
 import re
+import sys
 import traceback
 from collections.abc import Iterator
 from typing import Any
@@ -43,9 +44,8 @@ def _redact_library_message(_: WrappedLogger, __: str, event: EventDict) -> Even
 
 def _describe_exceptions(_: WrappedLogger, __: str, event: EventDict) -> EventDict:
     exc_info = event.pop("exc_info", None)
-    # For `logger.exception`, structlog passes True and the record holds the exception.
     if exc_info is True:
-        exc_info = event["_record"].exc_info
+        exc_info = sys.exc_info()
     exception = exc_info[1] if isinstance(exc_info, tuple) else exc_info
     if exception:
         event["exceptions"] = [_describe_exception(item) for item in _iterate_causes(exception)]

@@ -1,11 +1,19 @@
 import time
+from typing import Any
 from uuid import uuid4
 
 import structlog
+from django.core.signals import got_request_exception
+from django.dispatch import receiver
 from django.http import HttpRequest, HttpResponse
 from django.utils.deprecation import MiddlewareMixin
 
 logger = structlog.get_logger(__name__)
+
+
+@receiver(got_request_exception)
+def log_unhandled_exception(**_: Any) -> None:
+    logger.exception("request_failed")
 
 
 class RequestLogMiddleware(MiddlewareMixin):

@@ -29,7 +29,8 @@ LOGGING: dict[str, Any] = {
         "daytake": {"level": "INFO"},
         # Naming a logger removes the handlers that Django or Uvicorn gave it.
         "django": {"level": "WARNING"},
-        "django.request": {"level": "ERROR"},
+        # daytake.common.request_log replaces these records.
+        "django.request": {"level": "CRITICAL"},
         "uvicorn": {"level": "WARNING", "propagate": True},
         "uvicorn.access": {"level": "WARNING", "propagate": True},
         "uvicorn.error": {"level": "WARNING", "propagate": True},
