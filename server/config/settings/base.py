@@ -63,8 +63,8 @@ DATABASES: dict[str, dict[str, Any]] = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-    # Seconds that a request waits for a connection before it gets a 503.
-    "timeout": 10,
+    # Seconds that a request waits for a connection before it gets a 503. The app waits 30.
+    "timeout": 20,
     # Bounds the pool's exponential backoff, so that it reconnects soon after a long outage.
     "reconnect_timeout": 5,
 }

@@ -6,9 +6,10 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from uuid import UUID
 
-from django.db import connection, transaction
+from django.db import transaction
 from django.utils import timezone
 
+from daytake.common.database import release_connection
 from daytake.common.errors import ApplicationError
 from daytake.takes import signals
 from daytake.takes.cleanup import discard_upload
@@ -104,9 +105,7 @@ def check_upload(upload: Upload) -> None:
 def _verify_object(upload: Upload) -> None:
     storage = get_media_storage()
     key = get_upload_keys(upload).source
-    if not connection.in_atomic_block:
-        # Returns the connection to the pool for the length of the download.
-        connection.close()
+    release_connection()
     # Not every S3-compatible server enforces the signed length.
     size_bytes = storage.size(key)
     check_size(size_bytes)

@@ -4,7 +4,9 @@ import time_machine
 from daytake.takes.storage import S3MediaStorage
 
 
-@pytest.mark.parametrize("endpoint_url", [None, "http://storage.test:9000"])
+@pytest.mark.parametrize(
+    "endpoint_url", [None, "http://storage.test:9000", "https://storage.test:443"]
+)
 @pytest.mark.parametrize("region_name", ["us-east-1", "eu-west-1"])
 @time_machine.travel("2027-01-20", tick=False)
 def test_download_url_equals_that_of_boto3(endpoint_url, region_name):
