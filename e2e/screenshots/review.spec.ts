@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-
 import { captureScreen } from '../support/capture-screen';
 import { expect, setDevSettings, test } from '../support/fixtures';
 import { openSampleTake } from '../support/open-take';

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-
 import { getAccountDirectory } from '@/features/session/account-directory';
 
 /**

@@ -18,7 +18,9 @@ class TestAccountSerializer(serializers.Serializer[Any]):
     onboarded = serializers.BooleanField(default=True)
     subscribed = serializers.BooleanField(default=True)
     history = serializers.BooleanField(default=False)
-    topics = serializers.ListField(child=serializers.CharField(), default=DEFAULT_TOPIC_LABELS)
+    topics = serializers.ListField(
+        child=serializers.CharField(), default=list(DEFAULT_TOPIC_LABELS)
+    )
     timezone = serializers.CharField(default="America/New_York")
 
 
