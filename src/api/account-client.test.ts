@@ -142,6 +142,18 @@ describe('writes', () => {
     expect(writeQueue.getRejected()).toMatchObject([{ error: { message: 'Too long.' } }]);
   });
 
+  test('a write that is rejected twice is listed once', async () => {
+    rejectWrite('a', new FakeError(400, 'invalid'));
+    const { writeQueue } = await openClient();
+    writeQueue.enqueue(createWrite('a'));
+    await jest.advanceTimersByTimeAsync(1000);
+
+    writeQueue.enqueue(createWrite('a'));
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(writeQueue.getRejected()).toHaveLength(1);
+  });
+
   test('deleting what is already gone is not a rejection', async () => {
     const { writeQueue } = await openClient();
 
@@ -200,6 +212,19 @@ describe('deleted objects', () => {
     await jest.advanceTimersByTimeAsync(1000);
 
     expect([acceptedNames, writeQueue.getEntries()]).toEqual([[], []]);
+  });
+
+  test('the creation of a deleted object is still sent', async () => {
+    server.override(createRoute('POST', '/notes', () => void acceptedNames.push('parent')));
+    setOnline(false);
+    const { writeQueue } = await openClient();
+    writeQueue.enqueue({ ...childWrite, method: 'POST', url: '/notes' });
+    writeQueue.enqueue(deletion);
+
+    setOnline(true);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(acceptedNames).toEqual(['parent']);
   });
 
   test('a write refused for lack of a plan does not revive its deleted parent', async () => {

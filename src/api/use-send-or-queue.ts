@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useApi, useWriteQueue } from './use-api';
-import type { Write } from './write';
+import { isSameRequest, type Write } from './write';
 
 type SendOrQueue = <Data>(write: Write) => Promise<Data | null>;
 
@@ -24,9 +24,7 @@ export function useSendOrQueue(): SendOrQueue {
           if (onlineManager.isOnline()) throw error;
         }
       }
-      const isQueued = writeQueue
-        .getPending()
-        .some((other) => other.url === url && JSON.stringify(other.body) === JSON.stringify(body));
+      const isQueued = writeQueue.getPending().some((other) => isSameRequest(other, write));
       if (!isQueued) writeQueue.enqueue({ ...write, isSingleAttempt: true });
       return null;
     },

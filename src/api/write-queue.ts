@@ -2,7 +2,13 @@ import { onlineManager, type Mutation, type QueryClient } from '@tanstack/react-
 import type { AxiosInstance } from 'axios';
 
 import { isApiError, OUTAGE_STATUSES, PLAN_REFUSAL_CODE } from './api-error';
-import type { Write, WriteError } from './write';
+import {
+  isCreationOfParent,
+  isDeletionOfParent,
+  isSameRequest,
+  type Write,
+  type WriteError,
+} from './write';
 
 export type { Write };
 
@@ -45,7 +51,7 @@ export class WriteQueue {
     });
   }
 
-  /** Queues `write`. Call it before showing the change with `setQueryData`. */
+  /** Queues `write`. It replaces an equal rejected one. Call it before `setQueryData`. */
   enqueue(write: Write): void {
     for (const queryKey of write.queryKeys) {
       // A response that is already on its way predates the write.
@@ -56,7 +62,9 @@ export class WriteQueue {
       .execute(write)
       .catch(() => undefined);
     for (const rejected of this.getRejected()) {
-      if (isDeletionOfParent(write, rejected.write)) this.dismiss(rejected);
+      const isObsolete =
+        isSameRequest(write, rejected.write) || isDeletionOfParent(write, rejected.write);
+      if (isObsolete) this.dismiss(rejected);
     }
   }
 
@@ -96,7 +104,6 @@ export class WriteQueue {
 
   retry(rejectedWrite: RejectedWrite): void {
     this.enqueue(rejectedWrite.write);
-    this.dismiss(rejectedWrite);
   }
 
   private buildMutation(write: Write, error?: WriteError): WriteMutation {
@@ -122,7 +129,8 @@ export class WriteQueue {
 
   private async sendWrite(write: Write): Promise<void> {
     const { method, url, body } = write;
-    if (this.isParentBeingDeleted(write)) return;
+    // A creation is still sent, because a deleted take counts toward the streak.
+    if (this.isParentBeingDeleted(write) && !isCreationOfParent(write)) return;
     try {
       await this.httpClient.request({ method, url, data: body });
     } catch (error) {
@@ -150,10 +158,6 @@ export class WriteQueue {
     const cache = this.queryClient.getMutationCache();
     return cache.findAll({ mutationKey: WRITE_MUTATION_KEY, status }) as unknown as WriteMutation[];
   }
-}
-
-function isDeletionOfParent({ method, url }: Write, child: Write): boolean {
-  return method === 'DELETE' && url === child.parentUrl;
 }
 
 function hasData(query: { state: { data: unknown } }): boolean {

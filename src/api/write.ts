@@ -26,3 +26,16 @@ export const writeErrorSchema = z.object({
 /** An idempotent request that is kept until the server accepts it. */
 export type Write = z.infer<typeof writeSchema>;
 export type WriteError = z.infer<typeof writeErrorSchema>;
+
+export function isSameRequest(first: Write, second: Write): boolean {
+  const serialize = ({ method, url, body }: Write) => JSON.stringify([method, url, body]);
+  return serialize(first) === serialize(second);
+}
+
+export function isDeletionOfParent({ method, url }: Write, child: Write): boolean {
+  return method === 'DELETE' && url === child.parentUrl;
+}
+
+export function isCreationOfParent({ url, parentUrl = '' }: Write): boolean {
+  return parentUrl.startsWith(`${url}/`);
+}
