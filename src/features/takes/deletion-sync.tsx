@@ -10,11 +10,11 @@ import { useLocalTakes, useTakeStore } from './use-takes';
 export function DeletionSync(): null {
   const api = useApi();
   const store = useTakeStore();
-  const hasLocalTakes = useLocalTakes().length > 0;
+  const takeCount = useLocalTakes().length;
   const { data } = useQuery({
     queryKey: ['deletedTakes'],
     queryFn: async () => (await api.get<DeletedTakes>('/deleted-takes')).data,
-    enabled: hasLocalTakes,
+    enabled: takeCount > 0,
     meta: { persist: false },
   });
 
@@ -22,7 +22,7 @@ export function DeletionSync(): null {
     for (const id of data?.ids ?? []) {
       if (store.getTake(id)) void store.deleteTake(id);
     }
-  }, [data, store]);
+  }, [data, store, takeCount]);
 
   return null;
 }

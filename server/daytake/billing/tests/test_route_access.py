@@ -45,6 +45,7 @@ OPERATIONS_WITHOUT_ENTITLEMENT = {
     "POST /channels/instagram/cancel",
     "POST /channels/instagram/disconnect",
     "DELETE /takes/{takeId}",
+    "GET /deleted-takes",
     "DELETE /takes/{takeId}/media",
     "DELETE /topics/{topicId}",
     "DELETE /account",
