@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/tokens';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 import { useColors } from '@/theme/use-colors';
 
 import { Icon } from './icon';
@@ -40,10 +41,14 @@ export function ListRow({
   const color = disabled ? 'textSecondary' : enabledColor;
   const chevron = onPress && <Icon icon={ChevronRight} size={18} color="textSecondary" />;
 
+  // With large text, the value would be cut to a letter beside the label.
+  const isValueBelow = useWindowDimensions().fontScale > MAX_FONT_SCALE.fixedArea;
+  const isValueBeside = Boolean(value) && !isValueBelow;
+
   const content = (
     <>
       {icon && <Icon icon={icon} size={22} color={color} />}
-      <View style={value ? styles.shortText : styles.text}>
+      <View style={isValueBeside ? styles.shortText : styles.text}>
         <Text variant="callout" color={color}>
           {label}
         </Text>
@@ -52,8 +57,9 @@ export function ListRow({
             {description}
           </Text>
         ) : null}
+        {value && isValueBelow ? <Text color="textSecondary">{value}</Text> : null}
       </View>
-      {value ? (
+      {isValueBeside ? (
         <View style={styles.value}>
           {dotColor && <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />}
           <Text color="textSecondary" numberOfLines={1} style={styles.shortText}>

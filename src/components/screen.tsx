@@ -7,6 +7,8 @@ import { SCREEN_MARGIN, SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 import { useLayoutSize } from '@/utils/use-layout-size';
 
+import { FixedAreaText } from './text';
+
 interface ScreenProps {
   header?: ReactNode;
   /** Pinned at the bottom, and above the keyboard. */
@@ -43,7 +45,7 @@ export function Screen({
         { backgroundColor, paddingTop: Math.max(insets.top, SPACING.sm) + SPACING.xs },
       ]}>
       {backdrop}
-      {header}
+      <FixedAreaText>{header}</FixedAreaText>
       {scrollable ? (
         <KeyboardAwareScrollView
           style={styles.fill}
@@ -65,7 +67,7 @@ export function Screen({
           <View
             onLayout={handleFooterLayout}
             style={[styles.footer, { backgroundColor, paddingBottom: footerPadding }]}>
-            {footer}
+            <FixedAreaText>{footer}</FixedAreaText>
           </View>
         </KeyboardStickyView>
       ) : null}

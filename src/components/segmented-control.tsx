@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { ANIMATION_DURATION_MS, RADIUS, TOUCH_TARGET } from '@/theme/tokens';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 import { useColors } from '@/theme/use-colors';
 import { playSelectionHaptic } from '@/utils/haptics';
 
@@ -56,6 +57,7 @@ export function SegmentedControl<Value extends string>({
               color={segment.value === value ? 'background' : 'textSecondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FONT_SCALE.fixedArea}
               style={styles.label}>
               {segment.label}
             </Text>

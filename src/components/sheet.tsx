@@ -7,11 +7,12 @@ import {
 } from '@gorhom/bottom-sheet';
 import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/tokens';
 import { ForcedDarkContext, useColors } from '@/theme/use-colors';
+import { useAndroidBack } from '@/utils/use-android-back';
 
 import { SheetContainer } from './sheet-provider';
 import { Text } from './text';
@@ -49,14 +50,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactEl
     modalRef.current?.present();
   }, [isShown]);
 
-  useEffect(() => {
-    if (!isShown || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isShown, onClose]);
+  useAndroidBack(isShown, onClose);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;

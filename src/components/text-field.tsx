@@ -4,7 +4,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/tokens';
-import { TEXT_STYLES } from '@/theme/typography';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '@/theme/typography';
 import { useColors } from '@/theme/use-colors';
 
 import { CharacterCounter } from './character-counter';
@@ -62,7 +62,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accentText}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.default}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -10,6 +10,9 @@ export const FONT_ASSETS = {
   'Montserrat-Black': require('../../server/daytake/takes/rendering/assets/fonts/Montserrat-Black.ttf'),
 };
 
+/** How far the system's text size may enlarge text. */
+export const MAX_FONT_SCALE = { default: 2, title: 1.4, fixedArea: 1.25 };
+
 export const TEXT_STYLES = {
   title: { fontFamily: 'Inter-ExtraBold', fontSize: 32, lineHeight: 38, letterSpacing: -0.8 },
   heading: { fontFamily: 'Inter-Bold', fontSize: 20, lineHeight: 26, letterSpacing: -0.4 },

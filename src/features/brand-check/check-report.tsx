@@ -62,7 +62,7 @@ export function CheckReport({
 export function CheckReportSkeleton(): ReactElement {
   const { t } = useTranslation('brandCheck');
   return (
-    <View role="progressbar" aria-label={t('checking')} style={styles.skeleton}>
+    <View accessible role="progressbar" aria-label={t('checking')} style={styles.skeleton}>
       <View style={styles.skeletonHeader}>
         <Skeleton width={RING_SIZE} height={RING_SIZE} radius={RADIUS.pill} />
         <Text variant="heading" style={styles.fill}>

@@ -31,7 +31,11 @@ export function GuidelinesScreen(): ReactElement {
       {error || isPaused ? (
         <ErrorState error={error} onRetry={refetch} />
       ) : (
-        <View role="progressbar" aria-label={t('common:loading')} style={styles.skeletons}>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('common:loading')}
+          style={styles.skeletons}>
           <Skeleton height={40} />
           <Skeleton height={210} radius={RADIUS.button} />
           <Skeleton height={216} radius={RADIUS.card} />

@@ -1,13 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
+import { useAndroidBack } from '@/utils/use-android-back';
 
 export const STEP_NAMES = ['identity', 'topics', 'experience'] as const;
 export type StepName = (typeof STEP_NAMES)[number];
@@ -26,14 +27,7 @@ export function OnboardingStep({
 }: PropsWithChildren<OnboardingStepProps>): ReactElement {
   const { t } = useTranslation('onboarding');
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || name === STEP_NAMES[0]) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [name, onBack]);
+  useAndroidBack(name !== STEP_NAMES[0], onBack);
 
   return (
     // The key starts each step scrolled to the top.

@@ -34,7 +34,14 @@ export function PostVideo({ videoUrl, onError }: PostVideoProps): ReactElement {
 
   return (
     <View aria-label={t('detail.video')} style={styles.frame}>
-      <VideoView player={player} nativeControls playsInline style={styles.video} />
+      <VideoView
+        player={player}
+        nativeControls
+        // Android's default surface ignores rounded corners and screen transitions.
+        surfaceType="textureView"
+        playsInline
+        style={styles.video}
+      />
     </View>
   );
 }

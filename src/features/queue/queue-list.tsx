@@ -59,7 +59,7 @@ export function QueueList({ filter }: { filter: QueueFilter }): ReactElement {
       return <ErrorState error={query.error} onRetry={query.refetch} />;
     }
     return (
-      <View role="progressbar" aria-label={t('common:loading')} style={styles.skeletons}>
+      <View accessible role="progressbar" aria-label={t('common:loading')} style={styles.skeletons}>
         {SKELETON_INDEXES.map((index) => (
           <QueueCardSkeleton key={index} />
         ))}

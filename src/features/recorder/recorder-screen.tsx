@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/screen';
+import { FixedAreaText } from '@/components/text';
 import { usePrompt } from '@/features/feed/prompt-queries';
 import { ForcedDarkContext } from '@/theme/use-colors';
 
@@ -36,7 +37,9 @@ function RecorderContent(): ReactElement {
   if (camera === 'granted' && microphone === 'granted') {
     // A prompt's Record button starts the countdown, unless a permission dialog came between.
     return (
-      <Viewfinder prompt={prompt} startsAutomatically={prompt !== undefined && !wasRequested} />
+      <FixedAreaText>
+        <Viewfinder prompt={prompt} startsAutomatically={prompt !== undefined && !wasRequested} />
+      </FixedAreaText>
     );
   }
   if (camera === 'denied' || microphone === 'denied') {

@@ -13,6 +13,7 @@ import { Banner } from '@/components/banner';
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { FixedAreaText } from '@/components/text';
 import { paginateCaptions } from '@/features/captions/pagination';
 import { padRange } from '@/features/editing/ranges';
 import { getRetainedRanges } from '@/features/editing/time-mapping';
@@ -98,54 +99,59 @@ export function TakeEditor({ take, uri }: { take: LocalTake; uri: string }): Rea
       scrollable={false}
       header={editedWord ? editorHeader : <ReviewHeader take={take} playback={playback} />}
       footer={!editedWord && <ReviewFooter take={take} playback={playback} />}>
-      <View onLayout={handleLayout} style={styles.content}>
-        {hasSaveFailed && (
-          <View style={styles.section}>
-            <Banner
-              tone="error"
-              icon={HardDrive}
-              message={t('saveFailed')}
-              action={{ label: t('common:tryAgain'), onPress: () => void store.saveTake(take.id) }}
-            />
-          </View>
-        )}
-        <PlayerStage
-          {...{ player, playback, hasFailed, pages, captionStyle }}
-          onPress={isChoosingCover ? undefined : () => playback.togglePlaying()}
-          leading={hasPanels && expandButton}
-          trailing={hasPanels && historyButtons}
-        />
-        {editedWord ? (
-          <WordEditor
-            words={words}
-            index={editedWord.index}
-            onListen={() =>
-              playback.previewOriginal(padRange(editedWord, WORD_CONTEXT_MS, durationMs))
-            }
-            onSave={(nextWords) => applyEdit({ words: nextWords })}
-            onClose={closeWordEditor}
+      <FixedAreaText>
+        <View onLayout={handleLayout} style={styles.content}>
+          {hasSaveFailed && (
+            <View style={styles.section}>
+              <Banner
+                tone="error"
+                icon={HardDrive}
+                message={t('saveFailed')}
+                action={{
+                  label: t('common:tryAgain'),
+                  onPress: () => void store.saveTake(take.id),
+                }}
+              />
+            </View>
+          )}
+          <PlayerStage
+            {...{ player, playback, hasFailed, pages, captionStyle }}
+            onPress={isChoosingCover ? undefined : () => playback.togglePlaying()}
+            leading={hasPanels && expandButton}
+            trailing={hasPanels && historyButtons}
           />
-        ) : (
-          <View style={styles.section}>
-            {!isChoosingCover && (
-              <Timeline
-                {...{ playback, cuts, durationMs }}
-                levels={take.levels}
-                trailing={isExpanded && expandButton}
-              />
-            )}
-            {!isExpanded && (
-              <EditPanels
-                {...{ take, cuts, playback, panel }}
-                availableHeight={size.height}
-                onPanelChange={setPanel}
-                onEdit={applyEdit}
-                onFixWord={openWordEditor}
-              />
-            )}
-          </View>
-        )}
-      </View>
+          {editedWord ? (
+            <WordEditor
+              words={words}
+              index={editedWord.index}
+              onListen={() =>
+                playback.previewOriginal(padRange(editedWord, WORD_CONTEXT_MS, durationMs))
+              }
+              onSave={(nextWords) => applyEdit({ words: nextWords })}
+              onClose={closeWordEditor}
+            />
+          ) : (
+            <View style={styles.section}>
+              {!isChoosingCover && (
+                <Timeline
+                  {...{ playback, cuts, durationMs }}
+                  levels={take.levels}
+                  trailing={isExpanded && expandButton}
+                />
+              )}
+              {!isExpanded && (
+                <EditPanels
+                  {...{ take, cuts, playback, panel }}
+                  availableHeight={size.height}
+                  onPanelChange={setPanel}
+                  onEdit={applyEdit}
+                  onFixWord={openWordEditor}
+                />
+              )}
+            </View>
+          )}
+        </View>
+      </FixedAreaText>
     </Screen>
   );
 }

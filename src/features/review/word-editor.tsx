@@ -27,6 +27,7 @@ import {
 import { i18n } from '@/i18n/i18n';
 import { SCREEN_MARGIN, SPACING, TOUCH_TARGET } from '@/theme/tokens';
 import { countCharacters } from '@/utils/count-characters';
+import { useAndroidBack } from '@/utils/use-android-back';
 
 const MAX_TEXT_LENGTH = 60;
 const MAX_PART_COUNT = 8;
@@ -69,6 +70,8 @@ export function WordEditor({
     resolver: zodResolver(formSchema),
     defaultValues: { text: originalText },
   });
+
+  useAndroidBack(!formState.isDirty, onClose);
 
   const bottomInset = useSafeAreaInsets().bottom;
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();

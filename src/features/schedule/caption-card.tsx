@@ -17,7 +17,7 @@ import { useSession } from '@/features/session/account-provider';
 import { TakeCover } from '@/features/takes/take-cover';
 import { useServices } from '@/services/services';
 import { SPACING } from '@/theme/tokens';
-import { TEXT_STYLES } from '@/theme/typography';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '@/theme/typography';
 import { useColors } from '@/theme/use-colors';
 
 import {
@@ -66,7 +66,7 @@ export function CaptionCard({ entry, control }: CaptionCardProps): ReactElement 
               placeholder={t('caption.placeholder')}
               placeholderTextColor={colors.textSecondary}
               selectionColor={colors.accentText}
-              maxFontSizeMultiplier={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.default}
               value={caption}
               onChangeText={changeCaption}
               onFocus={() => setIsFocused(true)}
