@@ -16,15 +16,17 @@ test('a cold start in airplane mode shows the cached Feed with its banner', asyn
 }) => {
   await signIn();
   await page.goto('/');
-  const firstQuestion = page.getByRole('article').first().getByRole('heading');
-  const expectedQuestion = await firstQuestion.innerText();
-  await page.waitForTimeout(CACHE_SAVE_WAIT_MS);
-
+  const firstCard = page.getByRole('article').first();
+  await expect(firstCard).toBeVisible();
   await setDevSettings(page, { offline: true });
+  await page.waitForTimeout(CACHE_SAVE_WAIT_MS);
+  // Read offline, because a new account's Feed changes while its first prompts arrive.
+  const expectedQuestion = await firstCard.getByRole('heading').innerText();
+
   await page.reload();
 
   await expect(page.getByText('You’re offline. You can still record.')).toBeVisible();
-  await expect(firstQuestion).toHaveText(expectedQuestion);
+  await expect(page.getByRole('heading', { name: expectedQuestion })).toBeVisible();
 });
 
 test('work done while the server is unreachable survives restarts and is sent once, in order', async ({
