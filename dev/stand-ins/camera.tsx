@@ -11,7 +11,7 @@ import type {
 
 import { createDevSetting } from '../dev-settings';
 
-export const SAMPLE_TAKE_URL = '/sample-take.mp4';
+const SAMPLE_TAKE_URL = '/sample-take.mp4';
 
 export const permissionSetting = createDevSetting<PermissionStatus>('cameraPermission', 'granted');
 /** `webcam` also uses the sample take if the browser gives no webcam. */

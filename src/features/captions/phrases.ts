@@ -3,11 +3,11 @@ import type { Range, Word } from '@/api/generated/types.gen';
 import type { CaptionWord } from './caption-page';
 
 /** A gap this long in the recording ends a phrase, even if Auto-edit shortens it. */
-export const PAUSE_MS = 600;
+const PAUSE_MS = 600;
 /** A word stays highlighted through a gap up to this long, so that captions do not flicker. */
-export const MAX_BRIDGED_GAP_MS = 700;
+const MAX_BRIDGED_GAP_MS = 700;
 /** How long a word stays highlighted before a longer gap. */
-export const HOLD_MS = 300;
+const HOLD_MS = 300;
 /** Longer than a frame at 30 fps, so that a word without a duration is still highlighted. */
 export const MIN_HIGHLIGHT_MS = 50;
 

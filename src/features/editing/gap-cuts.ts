@@ -3,8 +3,8 @@ import type { Range, Word } from '@/api/generated/types.gen';
 import { clipRanges, getLengthMs } from './ranges';
 
 /** A silence at least this long is shortened to `RETAINED_PAUSE_MS`. */
-export const MIN_PAUSE_MS = 700;
-export const RETAINED_PAUSE_MS = 250;
+const MIN_PAUSE_MS = 700;
+const RETAINED_PAUSE_MS = 250;
 /** Silences exclude a word's soft onset and tail, which last up to this long. */
 const MAX_WORD_EDGE_MS = 250;
 

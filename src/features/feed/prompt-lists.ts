@@ -9,7 +9,7 @@ export function flattenPages(data: PromptPages | undefined): Prompt[] {
 }
 
 /** Applies the server's rule to cached prompts, so that it also holds offline. */
-export function isListedInFeed({ status, expiresAt }: Prompt, nowMs: number): boolean {
+function isListedInFeed({ status, expiresAt }: Prompt, nowMs: number): boolean {
   const isOpen = status === 'new' || status === 'saved';
   return isOpen && (expiresAt === null || Date.parse(expiresAt) > nowMs);
 }

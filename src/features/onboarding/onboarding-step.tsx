@@ -10,7 +10,7 @@ import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 import { useAndroidBack } from '@/utils/use-android-back';
 
-export const STEP_NAMES = ['identity', 'topics', 'experience'] as const;
+const STEP_NAMES = ['identity', 'topics', 'experience'] as const;
 export type StepName = (typeof STEP_NAMES)[number];
 
 interface OnboardingStepProps {

@@ -1,4 +1,4 @@
-export const COUNTDOWN_SECONDS = 3;
+const COUNTDOWN_SECONDS = 3;
 
 /** Why the last attempt produced no take. */
 export type RecorderProblem =

@@ -9,7 +9,7 @@ import { getInstantMs, getLocalTime, listDates, type LocalTime } from './local-t
 
 export const MAX_CAPTION_LENGTH = 2200;
 export const MAX_HASHTAG_COUNT = 30;
-export const MAX_MENTION_COUNT = 20;
+const MAX_MENTION_COUNT = 20;
 const MIN_LEAD_TIME_MS = 10 * 60_000;
 const MAX_LEAD_TIME_MS = 30 * 24 * 60 * 60_000;
 

@@ -6,7 +6,7 @@ import { addDays, getInstantMs, getLocalTime, type LocalTime } from './local-tim
 import { isSchedulable, listSchedulableDates } from './schedule-schema';
 
 export const MIN_HISTORY_POST_COUNT = 5;
-export const DEFAULT_HOUR = 18;
+const DEFAULT_HOUR = 18;
 const MIN_SUGGESTION_LEAD_MS = 15 * 60_000;
 
 export interface HourOfWeek {
