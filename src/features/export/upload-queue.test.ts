@@ -175,6 +175,25 @@ describe('export', () => {
       { captionPages: [{ lines: [[{ text: 'HELLO.' }]] }] },
     ]);
   });
+
+  test('a take whose awaited transcription fails is not uploaded without captions', async () => {
+    storeTake(device, { status: 'processing', words: [] });
+    const app = await openApp();
+    await app.enqueue();
+
+    app.takeStore.setStatus(TAKE_ID, 'failed');
+    await runTimers();
+
+    expect(app.getJob()).toMatchObject({ errorMessage: expect.stringContaining('transcribe') });
+  });
+
+  test('Retry uploads a take whose transcription failed', async () => {
+    storeTake(device, { status: 'failed', words: [] });
+
+    await (await openApp()).enqueue();
+
+    expect(getUploadRequests()).toMatchObject([{ captionPages: [] }]);
+  });
 });
 
 describe('connection', () => {

@@ -144,7 +144,11 @@ export class UploadQueue {
     const { signal } = run.controller;
     const onProgress = (job: ActiveJob) => void (signal.aborted || this.setJob(takeId, job));
 
+    const isAwaitingTranscript = needsTranscript(this.getTake(takeId));
     await this.waitForTranscript(takeId, signal, onProgress);
+    if (isAwaitingTranscript && this.getTake(takeId).status === 'failed') {
+      throw new ExportError(i18n.t('export:errors.transcription'));
+    }
     const plan = createExportPlan(this.getTake(takeId));
     run.planKey = getPlanKey(plan);
     const file = await exporter.exportTake(plan, { signal, onProgress });
