@@ -6,7 +6,6 @@ import type { Write } from '@/api/write-queue';
 import { createRoute, FakeError } from '@dev/fake-server/fake-route';
 import { FakeServer } from '@dev/fake-server/fake-server';
 
-
 export let server: FakeServer;
 export let acceptedNames: string[];
 export let controller: AbortController;
