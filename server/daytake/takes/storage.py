@@ -3,11 +3,13 @@ from dataclasses import dataclass
 from functools import cached_property
 from pathlib import Path
 from typing import Protocol, cast
+from urllib.parse import quote
 
+from botocore.auth import S3SigV4QueryAuth
+from botocore.awsrequest import AWSRequest
+from botocore.credentials import Credentials
 from django.core.files.storage import default_storage
 from storages.backends.s3 import S3Storage
-
-from daytake.takes.url_signing import DownloadSigner
 
 UPLOAD_CONTENT_TYPE = "application/octet-stream"
 
@@ -67,7 +69,11 @@ class S3MediaStorage(S3Storage):  # type: ignore[misc]
         return UploadTarget(url=url)
 
     def get_download_url(self, key: str, *, expires_in_seconds: int) -> str:
-        return self._download_signer.sign_url(key, expires_in_seconds=expires_in_seconds)
+        """Takes a third of the time of `generate_presigned_url`, and a Queue page signs 20."""
+        request = AWSRequest("GET", self._bucket_url + quote(key))
+        credentials = Credentials(self.access_key, self.secret_key)
+        S3SigV4QueryAuth(credentials, "s3", self.region_name, expires_in_seconds).add_auth(request)
+        return str(request.url)
 
     def download_file(self, key: str, path: Path) -> None:
         self.bucket.download_file(key, str(path))
@@ -79,10 +85,9 @@ class S3MediaStorage(S3Storage):  # type: ignore[misc]
         return (summary.key for summary in self.bucket.objects.filter(Prefix=prefix))
 
     @cached_property
-    def _download_signer(self) -> DownloadSigner:
+    def _bucket_url(self) -> str:
         # boto3 selects the bucket's host and addressing style.
         url: str = self.bucket.meta.client.generate_presigned_url(
             "get_object", Params={"Bucket": self.bucket_name, "Key": "key"}
         )
-        bucket_url = url.partition("?")[0].removesuffix("key")
-        return DownloadSigner(bucket_url, self.region_name, self.access_key, self.secret_key)
+        return url.partition("?")[0].removesuffix("key")
