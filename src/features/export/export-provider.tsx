@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { AccountClientContext } from '@/api/use-api';
 import { useSession } from '@/features/session/account-provider';
-import { useAreTakesLoaded, useTakeStore } from '@/features/takes/use-takes';
+import { useTakeStore } from '@/features/takes/use-takes';
 import { useServices } from '@/services/services';
 import { useKeepAwake } from '@/utils/use-keep-awake';
 import { useRequiredContext } from '@/utils/use-required-context';
@@ -19,7 +19,6 @@ export function ExportProvider({ children }: PropsWithChildren): ReactElement {
   const services = useServices();
   const client = useRequiredContext(AccountClientContext, 'AccountClientContext');
   const takeStore = useTakeStore();
-  const areTakesLoaded = useAreTakesLoaded();
   const [value] = useState(() => {
     const exporter = new TakeExporter(services);
     return { exporter, queue: new UploadQueue({ userId, client, services, takeStore, exporter }) };
@@ -27,10 +26,9 @@ export function ExportProvider({ children }: PropsWithChildren): ReactElement {
   const { queue } = value;
 
   useEffect(() => {
-    if (!areTakesLoaded) return;
     queue.open();
     return () => queue.close();
-  }, [queue, areTakesLoaded]);
+  }, [queue]);
 
   useKeepAwake(
     useStore(queue.state, (jobs) =>

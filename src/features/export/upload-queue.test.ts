@@ -1,4 +1,4 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryObserver } from '@tanstack/react-query';
 
 import { openAccountClient } from '@/api/account-client';
 import type { UploadStartRequest } from '@/api/generated/types.gen';
@@ -360,4 +360,18 @@ describe('changes', () => {
     expect(device.services.uploader.uploadFile.mock.lastCall?.[0].signal.aborted).toBe(true);
     expect(app.getJob()).toBeUndefined();
   });
+});
+
+test('a job lasts until the Queue has been fetched again', async () => {
+  const { client, enqueue, getJob } = await openApp();
+  const unansweredQuery = new QueryObserver(client.queryClient, {
+    queryKey: ['takes', 'queue'],
+    queryFn: () => new Promise<never>(() => undefined),
+  });
+  const unsubscribe = unansweredQuery.subscribe(jest.fn());
+
+  await enqueue();
+
+  expect(getJob()?.stage).toBe('verifying');
+  unsubscribe();
 });

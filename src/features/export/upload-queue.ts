@@ -45,7 +45,7 @@ export class UploadQueue {
     this.storagePath = `${getAccountDirectory(options.userId)}/upload-jobs.json`;
   }
 
-  /** Restores the stored jobs, and resumes those that had not failed. Takes must be loaded. */
+  /** Restores the stored jobs, and resumes those that had not failed. */
   open(): void {
     const { services, takeStore } = this.options;
     this.unsubscribeFromTakes = takeStore.state.subscribe(({ isLoaded, takes }) => {
@@ -57,6 +57,7 @@ export class UploadQueue {
     this.runInOrder(async () => {
       const text = await services.fileStore.readText(this.storagePath);
       for (const { takeId, errorMessage } of text === null ? [] : parseJobs(text)) {
+        await takeStore.loadTake(takeId);
         if (!takeStore.getTake(takeId)) continue;
         if (errorMessage === null) this.startRun(takeId);
         else this.setJob(takeId, { stage: 'failed', progress: 0, errorMessage });
@@ -165,8 +166,9 @@ export class UploadQueue {
       signal,
       onProgress,
     });
-    void client.queryClient.invalidateQueries({ queryKey: ['takes'] });
     void client.queryClient.invalidateQueries({ queryKey: ['posts'] });
+    // The Queue shows a post with neither a job nor an uploaded video as "Upload stopped".
+    await client.queryClient.invalidateQueries({ queryKey: ['takes'] });
   }
 
   /** A take that was scheduled before its transcript arrived is still posted with captions. */

@@ -25,7 +25,7 @@ export function ScheduleScreen(): ReactElement {
   const areTakesLoaded = useAreTakesLoaded();
   const header = <ScreenHeader title={t('title')} />;
 
-  if (!entry || typedCaption === undefined || !areTakesLoaded) {
+  if (!entry || typedCaption === undefined || !(entry.isLocal || areTakesLoaded)) {
     return (
       <Screen header={header}>
         <EntryPlaceholder query={query} />

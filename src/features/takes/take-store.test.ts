@@ -4,6 +4,7 @@ import { createTestDevice, type TestDevice } from '@test/create-test-device';
 import { createWords, storeTake, TAKE_ID } from '@test/factories/takes';
 import { createFakeVideo } from '@test/fakes/video-editor';
 
+import { BATCH_SIZE } from './take-loader';
 import { SYNC_DELAY_MS, TakeStore } from './take-store';
 
 let device: TestDevice;
@@ -20,13 +21,17 @@ beforeEach(() => {
 
 afterEach(() => jest.clearAllTimers());
 
-async function openStore(userId = FAKE_SESSION.userId): Promise<TakeStore> {
-  await jest.advanceTimersByTimeAsync(0);
+function createStore(userId = FAKE_SESSION.userId): TakeStore {
   const writeQueue = {
     enqueue: (write: Write) => void pendingWrites.push(write),
     getPending: () => pendingWrites,
   };
-  const store = new TakeStore({ userId, services: device.services, writeQueue });
+  return new TakeStore({ userId, services: device.services, writeQueue });
+}
+
+async function openStore(userId?: string): Promise<TakeStore> {
+  await jest.advanceTimersByTimeAsync(0);
+  const store = createStore(userId);
   store.open();
   await jest.advanceTimersByTimeAsync(0);
   return store;
@@ -173,5 +178,44 @@ describe('edits', () => {
     await jest.advanceTimersByTimeAsync(SYNC_DELAY_MS);
     expect([...files.keys()]).toEqual([]);
     expect(pendingWrites).toMatchObject([{ method: 'DELETE', url: `/takes/${TAKE_ID}` }]);
+  });
+});
+
+describe('while many takes are being read', () => {
+  let store: TakeStore;
+
+  beforeEach(() => {
+    storeTake(device);
+    const takeFiles = [...files];
+    for (let index = 0; index < BATCH_SIZE; index += 1) {
+      for (const [path, text] of takeFiles) files.set(path.replace(TAKE_ID, `take-${index}`), text);
+    }
+    store = createStore();
+    store.open();
+  });
+
+  it('one take can be loaded first', async () => {
+    await store.loadTake(TAKE_ID);
+    expect(store.state.getState().isLoaded).toBe(false);
+    expect(store.getTake(TAKE_ID)).toBeDefined();
+  });
+
+  it('an edit is kept', async () => {
+    await store.loadTake(TAKE_ID);
+    store.editTake(TAKE_ID, { captionStyle: 'boxed' });
+    await jest.advanceTimersByTimeAsync(10);
+    expect(store.getTake(TAKE_ID)?.captionStyle).toBe('boxed');
+  });
+
+  it('a deleted take does not return', async () => {
+    await store.loadTake(TAKE_ID);
+    await store.deleteTake(TAKE_ID);
+    await jest.advanceTimersByTimeAsync(10);
+    expect(store.state.getState().takes.size).toBe(BATCH_SIZE);
+  });
+
+  it('a recording is saved at once', async () => {
+    await recordTake(store);
+    expect(store.state.getState()).toMatchObject({ isLoaded: false, takes: { size: 1 } });
   });
 });

@@ -8,6 +8,7 @@ import type { Services } from '@/services/services';
 import { getCoverTimeMs } from './take-cuts';
 import { readTakeDefaults, updateTakeDefaults } from './take-defaults';
 import { TakeFiles, type Recording } from './take-files';
+import { TakeLoader } from './take-loader';
 import type { LocalTake, TakeEdit, TakeRecord } from './take-record';
 import {
   createCreationWrite,
@@ -43,32 +44,38 @@ export class TakeStore {
 
   private readonly files: TakeFiles;
   private readonly syncTimers = new Map<string, ReturnType<typeof setTimeout>>();
-  private isOpen = false;
+  private loader: TakeLoader;
   private loading: Promise<void> = Promise.resolve();
   private previousFileOperation: Promise<void> = Promise.resolve();
   private previousCoverUpdate: Promise<void> = Promise.resolve();
 
   constructor(private readonly options: TakeStoreOptions) {
     this.files = new TakeFiles(options.services, options.userId);
+    this.loader = this.createLoader();
   }
 
   /** Reads the takes, and resumes what the last run left unfinished. */
   open(): void {
-    this.isOpen = true;
-    this.loading = this.loadTakes()
+    this.loading = this.loader
+      .loadAllTakes()
       .catch(this.reportError)
       .then(() => this.state.setState({ isLoaded: true }));
   }
 
   /** Forgets every take, so that work which ends after sign-out changes nothing. */
   close(): void {
-    this.isOpen = false;
+    this.loader = this.createLoader();
     this.syncTimers.forEach((timer) => clearTimeout(timer));
     this.state.setState({ takes: new Map(), isLoaded: false });
   }
 
   waitUntilLoaded(): Promise<void> {
     return this.loading;
+  }
+
+  /** Reads one take ahead of the others. Does nothing if it is loaded, or not on this phone. */
+  loadTake(id: string): Promise<void> {
+    return this.loader.loadTake(id).catch(this.reportError);
   }
 
   getTake(id: string): LocalTake | undefined {
@@ -81,9 +88,10 @@ export class TakeStore {
     question,
     ...recording
   }: Recording & Pick<TakeRecord, 'promptId' | 'question'>): Promise<LocalTake> {
-    await this.loading;
+    const id = randomUUID();
+    this.loader.excludeTake(id);
     const fields = { ...(await readTakeDefaults(this.options.userId)), promptId, question };
-    const take = await this.files.importRecording(randomUUID(), recording, fields);
+    const take = await this.files.importRecording(id, recording, fields);
     this.sendCreation(take);
     this.setTake(take);
     await this.saveTake(take.id);
@@ -129,6 +137,7 @@ export class TakeStore {
   /** Removes the take from this phone and the server. It need not be a local take. */
   deleteTake(id: string): Promise<void> {
     this.options.writeQueue.enqueue(createDeletionWrite(id));
+    this.loader.excludeTake(id);
     const takes = new Map(this.state.getState().takes);
     takes.delete(id);
     this.state.setState({ takes });
@@ -148,16 +157,21 @@ export class TakeStore {
     return isSaved;
   }
 
-  private async loadTakes(): Promise<void> {
-    const ids = await this.files.listIds();
-    const results = await Promise.all(
-      ids.map((id) => this.files.readTake(id).catch(this.reportError)),
-    );
-    if (!this.isOpen) return;
-    const takes = results.flatMap((take) => take ?? []);
+  /** The reads of a loader that `close` has replaced are ignored. */
+  private createLoader(): TakeLoader {
+    const loader: TakeLoader = new TakeLoader({
+      files: this.files,
+      onLoad: (takes) => loader === this.loader && this.addLoadedTakes(takes),
+      onError: this.reportError,
+    });
+    return loader;
+  }
+
+  private addLoadedTakes(takes: LocalTake[]): void {
     // Only a transcript proves that the server has the take.
     takes.filter((take) => take.status !== 'ready').forEach((take) => this.sendCreation(take));
-    this.state.setState({ takes: new Map(takes.map((take) => [take.id, take])) });
+    const entries = takes.map((take) => [take.id, take] as const);
+    this.state.setState((state) => ({ takes: new Map([...state.takes, ...entries]) }));
     for (const take of takes) {
       if (take.hasUnsentEdits) this.scheduleSync(take.id);
       if (take.hasUnsentEdits || take.coverImageTimeMs === null) this.updateCover(take.id);

@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useRequiredContext } from '@/utils/use-required-context';
@@ -16,9 +16,11 @@ export function useAreTakesLoaded(): boolean {
   return useStore(useTakeStore().state, (state) => state.isLoaded);
 }
 
-/** Returns undefined until `useAreTakesLoaded`, and for a take whose video is not on this phone. */
+/** Returns undefined while the take is being read, and for a take whose video is not on this phone. */
 export function useLocalTake(id: string): LocalTake | undefined {
-  return useStore(useTakeStore().state, (state) => state.takes.get(id));
+  const store = useTakeStore();
+  useEffect(() => void store.loadTake(id), [store, id]);
+  return useStore(store.state, (state) => state.takes.get(id));
 }
 
 /** Returns the takes on this phone, newest first. */
