@@ -49,6 +49,10 @@ UNUSABLE_PATTERN = re.compile(
 )
 # A statement with one of these cannot be restated by replacing pronouns.
 UNRESTATABLE_PATTERN = re.compile(r"\byour?\b|[\"“]|\band (?:am|was|I|me)\b|\bmine\b", re.I)
+# The part of "dont" or "thats" before the apostrophe that it lacks.
+MISSING_APOSTROPHE_PATTERN = re.compile(
+    r"\b((?:are|ca|could|did|does|do|had|has|have|is|should|was|were|wo|would)n(?=t\b)|that(?=s\b))"
+)
 SECOND_PERSON_FORMS = {
     "i am": "you are",
     "i was": "you were",
@@ -83,6 +87,7 @@ def extract_statements(notes: str) -> list[Statement]:
     statements = []
     for sentence in split_sentences(notes):
         text = BULLET_PATTERN.sub("", sentence).rstrip(" .!…,;")
+        text = MISSING_APOSTROPHE_PATTERN.sub(r"\1’", text)
         if UNUSABLE_PATTERN.search(text) or LINK_PATTERN.search(text):
             continue
         for clause in _split_clauses(text.lower() if text.isupper() else text):

@@ -54,7 +54,7 @@ def _create_niche_phrase(niche: str) -> str:
 
 
 def _create_phrase(label: str) -> str:
-    text = clean_text(label).lstrip("#").rstrip(" .!?,;:") or label
+    text = _expand_hashtag(clean_text(label).rstrip(" .!?,;:")) or label
     if text.isupper() and len(text) > 5 and all(map(_is_common_word, split_words(text))):
         text = text.lower()
 
@@ -74,6 +74,14 @@ def _create_phrase(label: str) -> str:
     if first_word == "The" or (not starts_name and _has_sentence_capital(first_word)):
         first_word = first_word.lower()
     return first_word + separator + remainder
+
+
+def _expand_hashtag(text: str) -> str:
+    """Turn "#MealPrep" into "meal prep". A hashtag with unknown words keeps its sign."""
+    if not re.fullmatch(r"#\w+", text):
+        return text.lstrip("#")
+    words = re.sub(r"(?<=[a-z])(?=[A-Z])|_", " ", text[1:]).lower().split()
+    return " ".join(words) if all(map(_is_common_word, words)) else text
 
 
 def _has_sentence_capital(word: str) -> bool:

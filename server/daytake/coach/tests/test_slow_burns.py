@@ -85,6 +85,9 @@ def test_published_take_gets_a_follow_up():
         ("SEO", "SEO"),
         ("MEAL PREP", "meal prep"),
         ("🔥 Keto!", "keto"),
+        ("#sourdough", "sourdough"),
+        ("#MealPrep", "meal prep"),
+        ("#leashreactivity", "#leashreactivity"),
         ("How to budget", "budgeting"),
         ("Lose weight", "losing weight"),
         ("My garden", "your garden"),
@@ -103,6 +106,10 @@ def test_topic_phrase(label, expected):
     [
         ("I paid off $28,000 in 2.5 years.", "How did you pay off $28,000 in 2.5 years?"),
         ("• Opened a bakery in my garage", "How did you open a bakery in your garage?"),
+        (
+            "I dont use shock collars",
+            "You don’t use shock collars. What has that taught you that most people miss?",
+        ),
         ("i failed my bar exam", "You failed your bar exam. What did that teach you?"),
         (
             "I was laid off in 2020!",
