@@ -166,9 +166,15 @@ test('only a card that stays visible for a second is logged as shown', async () 
   await renderApp(device);
   const list = screen.getByTestId('feed-list');
 
-  fireEvent(list, 'viewableItemsChanged', { viewableItems: [{ index: 0 }], changed: [] });
+  fireEvent(list, 'viewableItemsChanged', {
+    viewableItems: [{ item: createFakePrompt(1) }],
+    changed: [],
+  });
   await advanceTime(500);
-  fireEvent(list, 'viewableItemsChanged', { viewableItems: [{ index: 1 }], changed: [] });
+  fireEvent(list, 'viewableItemsChanged', {
+    viewableItems: [{ item: createFakePrompt(2) }],
+    changed: [],
+  });
   await advanceTime(1500);
 
   expect(getRequestBodies(device, 'POST', '/activities')).toEqual([

@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -6,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Video from 'lucide-react-native/icons/video';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 
 import { getErrorMessage } from '@/api/api-error';
 import { useIsOnline } from '@/api/connectivity';
@@ -39,7 +38,7 @@ export function FeedScreen(): ReactElement {
   const showToast = useShowToast();
   const isOnline = useIsOnline();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
-  const listRef = useRef<FlashListRef<Prompt>>(null);
+  const listRef = useRef<FlatList<Prompt>>(null);
   const [segment, setSegment] = useState<Segment>('all');
   const [isPulled, setIsPulled] = useState(false);
 
@@ -47,7 +46,7 @@ export function FeedScreen(): ReactElement {
   const feed = useFeed(segment, nowMs);
   const generation = useGeneratePrompts();
   const isGenerationQueued = useIsGenerationQueued();
-  const viewabilityProps = useImpressionLogging(feed.prompts);
+  const viewabilityProps = useImpressionLogging();
   useScrollToTop(listRef);
   useAutomaticGeneration(topics.data, feed.needsPrompts, generation.mutate);
 

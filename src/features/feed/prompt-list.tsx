@@ -1,7 +1,6 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import type { Prompt } from '@/api/generated/types.gen';
 import { Card } from '@/components/card';
@@ -10,11 +9,8 @@ import { RADIUS, SCREEN_MARGIN, SPACING, TOUCH_TARGET } from '@/theme/tokens';
 
 import { PromptCard } from './prompt-card';
 
-/** New prompts arrive at the top, where the creator should see them. */
-const CONTENT_POSITION = { disabled: true };
-
-interface PromptListProps extends Omit<FlashListProps<Prompt>, 'data' | 'renderItem'> {
-  ref?: Ref<FlashListRef<Prompt>>;
+interface PromptListProps extends Omit<FlatListProps<Prompt>, 'data' | 'renderItem'> {
+  ref?: Ref<FlatList<Prompt>>;
   prompts: Prompt[];
   nowMs: number;
   bottomInset?: number;
@@ -27,16 +23,16 @@ export function PromptList({
   ...props
 }: PromptListProps): ReactElement {
   return (
-    <FlashList
+    <FlatList
       data={prompts}
       keyExtractor={(prompt) => prompt.id}
       renderItem={({ item }) => (
         <View style={styles.item}>
-          {/* The key keeps a recycled cell from inheriting another card's state. */}
-          <PromptCard key={item.id} prompt={item} nowMs={nowMs} />
+          <PromptCard prompt={item} nowMs={nowMs} />
         </View>
       )}
-      maintainVisibleContentPosition={CONTENT_POSITION}
+      initialNumToRender={4}
+      windowSize={5}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottomInset }}
       {...props}

@@ -1,8 +1,8 @@
-import type { FlashListProps } from '@shopify/flash-list';
 import { randomUUID } from 'expo-crypto';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatListProps } from 'react-native';
 
 import type { ActivityBatchRequest, Prompt } from '@/api/generated/types.gen';
 import { useWriteQueue } from '@/api/use-api';
@@ -10,24 +10,18 @@ import { useWriteQueue } from '@/api/use-api';
 const MIN_VISIBLE_MS = 1000;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60 };
 
-type ViewabilityProps = Pick<
-  FlashListProps<Prompt>,
-  'viewabilityConfig' | 'onViewableItemsChanged'
->;
+type ViewabilityProps = Pick<FlatListProps<Prompt>, 'viewabilityConfig' | 'onViewableItemsChanged'>;
 
 /** Logs `prompt_shown` once per launch for each card that stays on screen for a second. */
-export function useImpressionLogging(prompts: Prompt[]): ViewabilityProps {
+export function useImpressionLogging(): ViewabilityProps {
   const { t } = useTranslation('feed');
   const writeQueue = useWriteQueue();
   const loggedIds = useRef(new Set<string>());
-  // FlashList reports changes by index, and stays silent when another card takes an index.
-  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
+  const [visibleIds, setVisibleIds] = useState<string[]>([]);
 
   useFocusEffect(
     useCallback(() => {
-      const promptIds = prompts
-        .filter(({ id }, index) => visibleIndexes.includes(index) && !loggedIds.current.has(id))
-        .map(({ id }) => id);
+      const promptIds = visibleIds.filter((id) => !loggedIds.current.has(id));
       if (promptIds.length === 0) return;
 
       const timer = setTimeout(() => {
@@ -41,12 +35,12 @@ export function useImpressionLogging(prompts: Prompt[]): ViewabilityProps {
         });
       }, MIN_VISIBLE_MS);
       return () => clearTimeout(timer);
-    }, [prompts, t, visibleIndexes, writeQueue]),
+    }, [t, visibleIds, writeQueue]),
   );
 
   const onViewableItemsChanged = useCallback<
     NonNullable<ViewabilityProps['onViewableItemsChanged']>
-  >(({ viewableItems }) => setVisibleIndexes(viewableItems.map(({ index }) => index)), []);
+  >(({ viewableItems }) => setVisibleIds(viewableItems.map(({ item }) => item.id)), []);
 
   return { viewabilityConfig: VIEWABILITY_CONFIG, onViewableItemsChanged };
 }

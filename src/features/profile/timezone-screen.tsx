@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Timezone } from '@/api/generated/types.gen';
@@ -93,13 +92,14 @@ export function TimezoneScreen(): ReactElement {
           returnKeyType="search"
         />
       </View>
-      <FlashList
+      <FlatList
         data={searchTimezones(query.data ?? [], searchText)}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => renderRow(item.name, item.country)}
         ListHeaderComponent={searchText ? null : shortcutRows}
         ListEmptyComponent={renderEmptyList()}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={14}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom: insets.bottom }}

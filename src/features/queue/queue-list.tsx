@@ -1,9 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/api-error';
 import { useIsOnline } from '@/api/connectivity';
@@ -30,7 +29,7 @@ export function QueueList({ filter }: { filter: QueueFilter }): ReactElement {
   const isOnline = useIsOnline();
   const isChannelConnected = useChannels().data?.[0]?.state === 'connected';
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const listRef = useRef<FlashListRef<QueueRow>>(null);
+  const listRef = useRef<FlatList<QueueRow>>(null);
   useScrollToTop(listRef);
 
   function refreshQueue(): void {
@@ -78,15 +77,13 @@ export function QueueList({ filter }: { filter: QueueFilter }): ReactElement {
 
   const hasRefreshFailed = isOnline && query.isError && !query.isFetchNextPageError;
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       testID="queue-list"
       data={createQueueRows(entries)}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      // A post that has just failed must appear at the top, not above the visible rows.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={5}
       contentContainerStyle={styles.content}
       showsVerticalScrollIndicator={false}
       refreshing={isRefreshing && isOnline}

@@ -1,9 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Range, Word } from '@/api/generated/types.gen';
 import { Button } from '@/components/button';
@@ -21,6 +20,9 @@ import { WORD_HEIGHT, WordButton } from './word-button';
 
 /** The list stays where it is for this long after the creator touches it. */
 const FOLLOW_DELAY_MS = 2500;
+/** The time that the list needs to render and measure more rows. */
+const SCROLL_RETRY_DELAY_MS = 50;
+const ROW_VIEW_POSITION = 0.3;
 
 interface WordsPanelProps {
   words: readonly Word[];
@@ -44,7 +46,7 @@ export function WordsPanel({
   const [selectedStartMs, setSelectedStartMs] = useState<number | null>(null);
   // The toolbar must not act on a word that has scrolled out of view.
   const clearSelection = useCallback(() => setSelectedStartMs(null), []);
-  const { listRef, initialRowIndex, suspendFollowing } = useFollowingList(
+  const { listRef, suspendFollowing, approachRow } = useFollowingList(
     rows,
     playback,
     clearSelection,
@@ -86,11 +88,13 @@ export function WordsPanel({
 
   return (
     <View style={styles.panel}>
-      <FlashList
+      <FlatList
         ref={listRef}
         data={rows}
         renderItem={renderRow}
-        initialScrollIndex={initialRowIndex}
+        initialNumToRender={4}
+        windowSize={7}
+        onScrollToIndexFailed={approachRow}
         onScrollBeginDrag={suspendFollowing}
         onScrollEndDrag={suspendFollowing}
         contentContainerStyle={styles.list}
@@ -127,30 +131,51 @@ export function WordsPanel({
 
 /** Scrolls the list to the row that is playing, without a render. */
 function useFollowingList(rows: TranscriptRow[], playback: Playback, onFollow: () => void) {
-  const listRef = useRef<FlashListRef<TranscriptRow>>(null);
-  const [initialRowIndex] = useState(() => findRowIndex(rows, playback.getTimeMs()));
-  const followedIndexRef = useRef<number | null>(initialRowIndex);
+  const listRef = useRef<FlatList<TranscriptRow>>(null);
+  const followedIndexRef = useRef<number | null>(null);
   const touchedAtMsRef = useRef(0);
+  const retryTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  useEffect(
-    () =>
-      playback.subscribe(() => {
-        const index = findRowIndex(rows, playback.getTimeMs());
-        const isSuspended = Date.now() - touchedAtMsRef.current < FOLLOW_DELAY_MS;
-        if (isSuspended || index === followedIndexRef.current) return;
-        followedIndexRef.current = index;
-        if (playback.getIsPlaying()) onFollow();
-        void listRef.current?.scrollToIndex({ index, animated: true, viewPosition: 0.3 });
-      }),
-    [playback, rows, onFollow],
-  );
+  useEffect(() => {
+    function followPlayback(): void {
+      const index = findRowIndex(rows, playback.getTimeMs());
+      const isSuspended = Date.now() - touchedAtMsRef.current < FOLLOW_DELAY_MS;
+      if (isSuspended || index === followedIndexRef.current || rows.length === 0) return;
+      followedIndexRef.current = index;
+      if (playback.getIsPlaying()) onFollow();
+      listRef.current?.scrollToIndex({ index, viewPosition: ROW_VIEW_POSITION });
+    }
+
+    followPlayback();
+    const unsubscribe = playback.subscribe(followPlayback);
+    return () => {
+      unsubscribe();
+      clearTimeout(retryTimerRef.current);
+    };
+  }, [playback, rows, onFollow]);
+
+  /** Rows differ in height, so the list can scroll only to a row that it has rendered. */
+  function approachRow({
+    index,
+    averageItemLength,
+  }: {
+    index: number;
+    averageItemLength: number;
+  }): void {
+    listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+    clearTimeout(retryTimerRef.current);
+    retryTimerRef.current = setTimeout(() => {
+      if (index !== followedIndexRef.current) return;
+      listRef.current?.scrollToIndex({ index, animated: false, viewPosition: ROW_VIEW_POSITION });
+    }, SCROLL_RETRY_DELAY_MS);
+  }
 
   function suspendFollowing(): void {
     touchedAtMsRef.current = Date.now();
     followedIndexRef.current = null;
   }
 
-  return { listRef, initialRowIndex, suspendFollowing };
+  return { listRef, suspendFollowing, approachRow };
 }
 
 const styles = StyleSheet.create({
