@@ -17,7 +17,7 @@ export interface TranscriptRow {
   words: TranscriptWord[];
 }
 
-/** Starts a row with each sentence, and whenever a row is full. */
+/** Starts a row with each sentence, and whenever a row is full. A sentence's last word starts none. */
 export function groupIntoRows(words: readonly Word[]): TranscriptRow[] {
   const rows: TranscriptRow[] = [];
   words.forEach((word, index) => {
@@ -25,7 +25,8 @@ export function groupIntoRows(words: readonly Word[]): TranscriptRow[] {
     const entry = { word, index, activeRange };
     const row = rows.at(-1);
     const rowText = row?.words.map((rowWord) => rowWord.word.text).join(' ') ?? '';
-    const fitsInRow = rowText.length + word.text.length < MAX_ROW_LENGTH;
+    const fitsInRow =
+      rowText.length + word.text.length < MAX_ROW_LENGTH || SENTENCE_END.test(word.text);
     if (row && fitsInRow && !SENTENCE_END.test(rowText)) row.words.push(entry);
     else rows.push({ startMs: word.startMs, words: [entry] });
   });
