@@ -30,7 +30,6 @@ async function openApp() {
   client.queryClient.mount();
   const takeStore = new TakeStore({ userId, services, writeQueue: client.writeQueue });
   takeStore.open();
-  await takeStore.waitUntilLoaded();
   const queue = new UploadQueue({
     userId,
     client,

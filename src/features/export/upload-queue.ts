@@ -8,7 +8,7 @@ import type { TakeStore } from '@/features/takes/take-store';
 import { getTakeUrl } from '@/features/takes/take-writes';
 import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/services';
-import { throwIfAborted, waitUntil } from '@/utils/abort';
+import { throwIfAborted, waitForDelay, waitUntil } from '@/utils/abort';
 
 import { ExportError, getExportErrorMessage } from './export-error';
 import { getExportPaths } from './export-paths';
@@ -169,6 +169,8 @@ export class UploadQueue {
     void client.queryClient.invalidateQueries({ queryKey: ['posts'] });
     // The Queue shows a post with neither a job nor an uploaded video as "Upload stopped".
     await client.queryClient.invalidateQueries({ queryKey: ['takes'] });
+    // React Query notifies components in the next task.
+    await waitForDelay(0, signal);
   }
 
   /** A take that was scheduled before its transcript arrived is still posted with captions. */

@@ -45,7 +45,6 @@ export class TakeStore {
   private readonly files: TakeFiles;
   private readonly syncTimers = new Map<string, ReturnType<typeof setTimeout>>();
   private loader: TakeLoader;
-  private loading: Promise<void> = Promise.resolve();
   private previousFileOperation: Promise<void> = Promise.resolve();
   private previousCoverUpdate: Promise<void> = Promise.resolve();
 
@@ -56,7 +55,7 @@ export class TakeStore {
 
   /** Reads the takes, and resumes what the last run left unfinished. */
   open(): void {
-    this.loading = this.loader
+    void this.loader
       .loadAllTakes()
       .catch(this.reportError)
       .then(() => this.state.setState({ isLoaded: true }));
@@ -67,10 +66,6 @@ export class TakeStore {
     this.loader = this.createLoader();
     this.syncTimers.forEach((timer) => clearTimeout(timer));
     this.state.setState({ takes: new Map(), isLoaded: false });
-  }
-
-  waitUntilLoaded(): Promise<void> {
-    return this.loading;
   }
 
   /** Reads one take ahead of the others. Does nothing if it is loaded, or not on this phone. */
