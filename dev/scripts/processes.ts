@@ -34,7 +34,9 @@ export function runProcesses(commands: ConcurrentlyCommandInput[]): void {
     killOthersOn: ['failure', 'success'],
     killTimeout: 5000,
     prefixColors: 'auto',
-  }).result.catch(() => {
-    process.exitCode = 1;
-  });
+  }).result.then(
+    // Exits at once: the timers of `killTimeout` would keep the process alive.
+    () => process.exit(0),
+    () => process.exit(1),
+  );
 }
