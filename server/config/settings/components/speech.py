@@ -6,7 +6,8 @@ from config.env import env
 
 # A directory with a Moonshine model. Empty selects the model that moonshine-voice ships.
 SPEECH_MODEL_DIRECTORY: str = env.str("SPEECH_MODEL_DIRECTORY", default="")
-SPEECH_THREAD_COUNT: int = env.int("SPEECH_THREAD_COUNT", default=2)
+# Two a core: while alignment holds the GIL, another chunk is then more often in the encoder.
+SPEECH_THREAD_COUNT: int = env.int("SPEECH_THREAD_COUNT", default=4)
 # Below the app's 30 s request timeout.
 TRANSCRIPTION_WAIT_SECONDS = 25.0
 
