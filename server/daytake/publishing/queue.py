@@ -14,7 +14,7 @@ from daytake.common.errors import ApplicationError
 from daytake.publishing.models import Post, Status, StatusChange
 from daytake.takes.models import Take
 
-PAGE_SIZE = 20
+PAGE_SIZE = 15
 CURSOR_SALT = "publishing.queue"
 
 

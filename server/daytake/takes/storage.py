@@ -69,7 +69,7 @@ class S3MediaStorage(S3Storage):  # type: ignore[misc]
         return UploadTarget(url=url)
 
     def get_download_url(self, key: str, *, expires_in_seconds: int) -> str:
-        """Takes a third of the time of `generate_presigned_url`, and a Queue page signs 20."""
+        """Takes a third of the time of `generate_presigned_url`, and a Queue page signs 15."""
         request = AWSRequest("GET", self._bucket_url + quote(key))
         credentials = Credentials(self.access_key, self.secret_key)
         S3SigV4QueryAuth(credentials, "s3", self.region_name, expires_in_seconds).add_auth(request)
